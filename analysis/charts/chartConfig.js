@@ -1,0 +1,34 @@
+export const NUMERIC_TYPES = ['number', 'lat', 'lon'];
+export const ALL_TYPES = ['text', 'date', ...NUMERIC_TYPES];
+
+const TYPE_NOUNS = { number: 'number', date: 'date', text: 'text', lat: 'latitude', lon: 'longitude' };
+
+/** Returns the columns that `config` assigns to `role` and that the role accepts. */
+export function getRoleColumns(role, config, columns) {
+  return [config[role.key] ?? []]
+    .flat()
+    .slice(0, role.maxCount ?? 1)
+    .map((columnId) => columns.find(({ id }) => id === columnId))
+    .filter((column) => column && role.accepts.includes(column.type));
+}
+
+/** Returns `config` with the default of each option that it lacks. */
+export function applyOptionDefaults(definition, config) {
+  const defaults = Object.fromEntries(definition.options.map(({ key, defaultValue }) => [key, defaultValue]));
+  return { ...defaults, ...config };
+}
+
+/** Returns the first required role that has no usable column in `config`, or undefined. */
+export function findUnfilledRole(definition, config, columns) {
+  return definition.roles.find(
+    (role) => !role.isOptional && getRoleColumns(role, config, columns).length === 0,
+  );
+}
+
+/** Returns the user's text for the columns that `definition` needs and `columns` lack, or null. */
+export function describeMissingColumns(definition, columns) {
+  const missingNouns = definition.roles
+    .filter((role) => !role.isOptional && !columns.some(({ type }) => role.accepts.includes(type)))
+    .map((role) => `a ${TYPE_NOUNS[role.accepts[0]]} column`);
+  return missingNouns.length > 0 ? `Needs ${[...new Set(missingNouns)].join(' and ')}` : null;
+}

@@ -1,0 +1,73 @@
+import { createValueParser } from '../values';
+
+const IDENTIFIER_NAME_PATTERN =
+  /(^|[^a-z])(id|no|nr|num|number|index|idx|code|key|zip|postcode|phone|epoch|#)\.?$|^(id|index)[^a-z]/i;
+const CAMEL_CASE_IDENTIFIER_PATTERN = /[a-z](Id|ID|No|Number|Code|Key)$/;
+const YEAR_NAME_PATTERN = /(^|[^a-z])(year|yr|jahr|ann[eé]e|a[nñ]o)$/i;
+const MIN_SEQUENCE_LENGTH = 10;
+
+// A row counter advances exactly as the row index does, up or down.
+function isRowCounter(values, rows) {
+  if (values.length < MIN_SEQUENCE_LENGTH) return false;
+  const step = (values[1] - values[0]) / (rows[1].index - rows[0].index);
+  return (
+    Math.abs(step) === 1 &&
+    values.every((value, index) => value === values[0] + step * (rows[index].index - rows[0].index))
+  );
+}
+
+function profileColumn(column, rows) {
+  const parseValue = column.type === 'text' ? (cell) => cell.trim() || null : createValueParser(column);
+  const values = rows.map(({ cells }) => parseValue(cells[column.index] ?? ''));
+  const sampleValues = values.filter((value) => value !== null);
+  const hasIdentifierName =
+    IDENTIFIER_NAME_PATTERN.test(column.name) || CAMEL_CASE_IDENTIFIER_PATTERN.test(column.name);
+  const isYear = column.type === 'number' && YEAR_NAME_PATTERN.test(column.name);
+  return {
+    ...column,
+    sampleValues,
+    filledRatio: sampleValues.length / Math.max(1, rows.length),
+    distinctCount: new Set(sampleValues).size,
+    isYear,
+    isIdentifier: !isYear && (hasIdentifierName || (column.type === 'number' && isRowCounter(values, rows))),
+  };
+}
+
+/**
+ * Describes a dataset from `rows`, an evenly spaced sample that includes its first and last row.
+ * Each column gains its non-empty `sampleValues` and facts about them. `valueColumns` are the
+ * numbers worth plotting, `categoryColumns` the texts that repeat.
+ */
+export function profileDataset(dataset, rows) {
+  const columns = dataset.columns.map((column) => profileColumn(column, rows));
+  const filledColumns = columns.filter(({ sampleValues }) => sampleValues.length > 0);
+  const textColumns = filledColumns.filter(({ type }) => type === 'text');
+  return {
+    rowCount: dataset.rowCount,
+    columns,
+    textColumns,
+    dateColumns: filledColumns.filter(({ type }) => type === 'date'),
+    valueColumns: filledColumns.filter(
+      ({ type, isIdentifier, isYear }) => type === 'number' && !isIdentifier && !isYear,
+    ),
+    categoryColumns: textColumns.filter(
+      ({ distinctCount, sampleValues }) => distinctCount > 1 && distinctCount <= sampleValues.length / 2,
+    ),
+  };
+}
+
+/** Returns the first of `columns` whose name matches the earliest possible of `patterns`, or undefined. */
+export function findColumnByName(columns, ...patterns) {
+  return patterns.map((pattern) => columns.find(({ name }) => pattern.test(name))).find(Boolean);
+}
+
+/** Returns the column that a reader most likely wants to plot, or undefined. */
+export function findMainValueColumn({ valueColumns }) {
+  const namedColumn = findColumnByName(
+    valueColumns,
+    /^close/i,
+    /^(total|amount|revenue|sales|value|price)\b/i,
+    /close|price|total|amount|temp/i,
+  );
+  return namedColumn ?? valueColumns.find(({ filledRatio }) => filledRatio > 0.5) ?? valueColumns[0];
+}

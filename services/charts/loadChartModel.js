@@ -1,0 +1,97 @@
+import {
+  applyOptionDefaults,
+  describeMissingColumns,
+  findUnfilledRole,
+  getRoleColumns,
+} from '../../analysis/charts/chartConfig';
+import { getChartDefinition } from '../../analysis/charts/registry';
+import { describeFilter } from '../../analysis/describeFilter';
+import { yieldToEventLoop } from '../../utils/cancellation';
+import { getExcludedRowIndex } from '../createViewService';
+
+async function loadField(views, dataset, view, column, { readsText, signal }) {
+  const loadColumn = readsText || column.type === 'text' ? views.loadColumnCells : views.loadColumnValues;
+  const values = await loadColumn(dataset, view, column);
+  await yieldToEventLoop(signal);
+  return { column, values };
+}
+
+async function loadRoleFields(views, dataset, view, definition, config, signal) {
+  const fields = {};
+  for (const role of definition.roles) {
+    const roleFields = [];
+    for (const column of getRoleColumns(role, config, dataset.columns)) {
+      const readsText =
+        typeof role.readsText === 'function' ? role.readsText(column, config) : role.readsText;
+      roleFields.push(await loadField(views, dataset, view, column, { readsText, signal }));
+    }
+    fields[role.key] = role.maxCount ? roleFields : (roleFields[0] ?? null);
+  }
+  return fields;
+}
+
+async function loadComparedSeries({ datasets, views }, comparedSeries, signal) {
+  const loadedSeries = [];
+  for (const { datasetId, xColumnId, yColumnId } of comparedSeries) {
+    const dataset = await datasets.getDataset(datasetId);
+    const view = { sort: { columnId: xColumnId }, excludedRowIndex: getExcludedRowIndex(dataset) };
+    const loadColumn = (columnId) =>
+      loadField(
+        views,
+        dataset,
+        view,
+        dataset.columns.find(({ id }) => id === columnId),
+        { signal },
+      );
+    loadedSeries.push({
+      datasetName: dataset.name,
+      x: await loadColumn(xColumnId),
+      y: await loadColumn(yColumnId),
+    });
+  }
+  return loadedSeries;
+}
+
+async function buildModel(services, dataset, chart, signal) {
+  const definition = getChartDefinition(chart.type);
+  const config = applyOptionDefaults(definition, chart.config);
+  const { columns } = dataset;
+  const unfilledRole = findUnfilledRole(definition, config, columns);
+  if (unfilledRole) {
+    const missingColumns = describeMissingColumns(definition, columns);
+    const emptyMessage = missingColumns
+      ? `${missingColumns}, which this dataset does not have.`
+      : `Choose a column for “${unfilledRole.label}”.`;
+    return { title: `${definition.label} chart`, emptyMessage };
+  }
+
+  const sort = definition.getSort?.({ config, columns });
+  const view = { filter: chart.filter, sort, excludedRowIndex: getExcludedRowIndex(dataset) };
+  const fields = await loadRoleFields(services.views, dataset, view, definition, config, signal);
+  const rowIndexes = definition.needsRowIndexes
+    ? await services.views.loadRowIndexes(dataset, view)
+    : undefined;
+  const comparedSeries = await loadComparedSeries(services, chart.comparedSeries ?? [], signal);
+  return definition.buildChartModel({
+    config,
+    fields,
+    rowIndexes,
+    comparedSeries,
+    datasetName: dataset.name,
+  });
+}
+
+/** Loads the columns that `chart` uses and returns its model. `chart` may be an unsaved draft. */
+export async function loadChartModel(services, chart, { signal } = {}) {
+  const dataset = await services.datasets.getDataset(chart.datasetId);
+  const model = await buildModel(services, dataset, chart, signal);
+  const filterText = chart.filter && `Where ${describeFilter(dataset.columns, chart.filter)}`;
+  const totalsNotices = getExcludedRowIndex(dataset) === null ? [] : ['The totals row is left out.'];
+  return {
+    ...model,
+    type: chart.type,
+    title: chart.config.title?.trim() || model.title,
+    subtitle: [model.subtitle, filterText].filter(Boolean).join(' · '),
+    notices: [...(model.notices ?? []), ...totalsNotices],
+  };
+}

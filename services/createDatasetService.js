@@ -1,0 +1,73 @@
+import { createRowParser } from '../analysis/values';
+import { listColumns, saveColumns } from '../database/columnRepository';
+import * as datasetRepository from '../database/datasetRepository';
+import { saveRows } from '../database/rowRepository';
+import { AppError } from '../utils/AppError';
+import { yieldToEventLoop } from '../utils/cancellation';
+import { truncateName, validateName } from '../utils/names';
+import { getBatchRowCount } from './rowBatches';
+
+export function createDatasetService({ database, adapters, changes, services }) {
+  /** Returns the dataset with its `columns`, or throws `DATASET_NOT_FOUND`. */
+  async function getDataset(datasetId) {
+    const dataset = await datasetRepository.findDataset(database, datasetId);
+    if (!dataset) throw new AppError('DATASET_NOT_FOUND', `no dataset has id ${datasetId}`);
+    return { ...dataset, columns: await listColumns(database, datasetId) };
+  }
+
+  /**
+   * Stores a dataset that the app generated and returns its id. `columns` are
+   * `{ name, type, format }` and `rows` are arrays of cell text.
+   */
+  async function createDataset({ name, sourceType, isSample, columns, rows }, { signal } = {}) {
+    const id = adapters.createId();
+    const storedColumns = columns.map((column, index) => ({
+      format: {},
+      ...column,
+      id: adapters.createId(),
+      index,
+    }));
+    const parseRow = createRowParser(storedColumns);
+    const batchRowCount = getBatchRowCount(columns.length);
+    await datasetRepository.insertDataset(database, { id, name: truncateName(name), sourceType, isSample });
+    try {
+      await saveColumns(database, id, storedColumns);
+      for (let offset = 0; offset < rows.length; offset += batchRowCount) {
+        const batch = rows.slice(offset, offset + batchRowCount).map((cells) => [cells, parseRow(cells)]);
+        await saveRows(database, id, offset, batch);
+        await yieldToEventLoop(signal);
+      }
+      await datasetRepository.updateDataset(database, id, {
+        rowCount: rows.length,
+        nextRowIndex: rows.length,
+        isComplete: true,
+      });
+    } catch (error) {
+      await datasetRepository.deleteDataset(database, id);
+      throw error;
+    }
+    changes.reportChange('datasets');
+    return id;
+  }
+
+  async function updateDataset(datasetId, fields) {
+    await datasetRepository.updateDataset(database, datasetId, fields);
+    changes.reportChange('datasets');
+  }
+
+  async function deleteDataset(datasetId) {
+    await datasetRepository.deleteDataset(database, datasetId);
+    changes.reportGlobalChange();
+    await services.exports.deleteOrphanedFiles();
+  }
+
+  return {
+    getDataset,
+    createDataset,
+    deleteDataset,
+    listDatasets: () => datasetRepository.listDatasets(database),
+    countDependentCharts: (datasetId) => datasetRepository.countDependentCharts(database, datasetId),
+    renameDataset: async (datasetId, name) => updateDataset(datasetId, { name: validateName(name) }),
+    setIncludesTotalsRow: (datasetId, includesTotalsRow) => updateDataset(datasetId, { includesTotalsRow }),
+  };
+}
