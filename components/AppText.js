@@ -1,0 +1,20 @@
+import { Text } from 'react-native';
+
+import { useTheme } from '../theme';
+
+const MAX_FONT_SCALE = 1.6;
+const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
+
+/** `variant` is a key of `theme.typography` and `color` a key of `theme.colors`. */
+const AppText = ({ variant = 'body', color = 'text', isTabular = false, style, ...textProps }) => {
+  const { typography, colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color] }, isTabular && TABULAR_FIGURES, style]}
+      {...textProps}
+    />
+  );
+};
+
+export default AppText;

@@ -1,0 +1,22 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+
+/** Lays its children out side by side, at equal widths. */
+const ButtonRow = ({ children }) => (
+  <View style={styles.row}>
+    {Children.toArray(children).map((child) => (
+      <View key={child.key} style={styles.cell}>
+        {child}
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  cell: { flex: 1 },
+});
+
+export default ButtonRow;

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+// Longer values take a smaller size, so that they fit half of a 320-pt screen.
+const MAX_LARGE_VALUE_LENGTH = 8;
+
+const StatisticCard = ({ icon, label, value, valueColor = 'text' }) => {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.card}>
+      <AppText
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subtitle' : 'statistic'}
+        color={valueColor}
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+      <View style={styles.footer}>
+        {icon && <Icon name={icon} size={16} color="primary" />}
+        <AppText variant="caption" color="secondaryTextOnTint" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: {
+    flexGrow: 1,
+    padding: spacing.md,
+    gap: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.tint,
+  },
+  value: { lineHeight: 26 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flex: 1 },
+}));
+
+export default StatisticCard;

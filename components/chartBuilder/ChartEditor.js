@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getChartDefinition } from '../../analysis/charts/registry';
+import { useServices, useSnackbar } from '../../hooks/contexts';
+import { useChartModel } from '../../hooks/useChartModel';
+import { useShowRows } from '../../hooks/useShowRows';
+import { useTask } from '../../hooks/useTask';
+import { createChartBuilderStore } from '../../stores/chartBuilderStore';
+import { spacing } from '../../theme/tokens';
+import { truncateName } from '../../utils/names';
+import Button from '../Button';
+import Card from '../Card';
+import ChartView from '../charts/ChartView';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+import DiscardGuard from '../DiscardGuard';
+import ErrorBanner from '../ErrorBanner';
+import IconButton from '../IconButton';
+import QueryView from '../QueryView';
+import Screen from '../Screen';
+import ScrollContent from '../ScrollContent';
+import ChartSettingsPanel from './ChartSettingsPanel';
+
+/** The Chart Builder once its dataset has loaded: the live chart above its settings. */
+const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => {
+  const navigation = useNavigation();
+  const { charts } = useServices();
+  const showSnackbar = useSnackbar();
+  const [store] = useState(() => createChartBuilderStore(initialChart, profile));
+  const { chart, baselineChart, updateChart, updateConfig, markSaved } = useStore(store);
+  const modelQuery = useChartModel(chart);
+  const showRows = useShowRows(chart);
+  const saveTask = useTask();
+
+  const model = modelQuery.data;
+  const isDrawable = Boolean(model) && !model.emptyMessage;
+  const hasChanges = chart !== baselineChart;
+  const isSaved = Boolean(chart.id) && !hasChanges;
+
+  const handleSave = () =>
+    saveTask.run(async () => {
+      const { title } = await charts.loadChartModel(chart);
+      // The name follows the title unless the user has renamed the chart.
+      const keepsName =
+        chart.id && chart.name !== truncateName((await charts.loadChartModel(baselineChart)).title);
+      const name = keepsName ? chart.name : truncateName(title);
+      markSaved({ ...chart, name, id: await charts.saveChart({ ...chart, name }) });
+      showSnackbar({ message: 'Saved to Charts' });
+    });
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="expand-outline"
+        size={22}
+        label="Full screen"
+        disabled={!isDrawable}
+        onPress={() => navigation.navigate('FullScreenChart', { chart })}
+      />
+      <IconButton
+        icon="share-outline"
+        size={22}
+        label="Export chart"
+        disabled={!isDrawable}
+        onPress={() => navigation.navigate('ChartExport', { chart })}
+      />
+      <Button
+        label={isSaved ? 'Saved' : 'Save'}
+        variant={isSaved ? 'secondary' : 'primary'}
+        isCompact
+        isBusy={saveTask.isRunning}
+        disabled={!isDrawable || isSaved}
+        onPress={handleSave}
+        style={styles.save}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Chart"
+      subtitle={dataset.name}
+      actions={headerActions}
+      footer={
+        <ChartSettingsPanel
+          store={store}
+          dataset={dataset}
+          defaultTitle={model?.title}
+          startsOpen={startsWithSettings}
+        />
+      }
+    >
+      <QueryView
+        query={modelQuery}
+        loadingMessage="Drawing the chart…"
+        errorTitle="The chart could not be drawn"
+      >
+        {() => (
+          <ScrollContent contentStyle={styles.content}>
+            <ErrorBanner error={saveTask.error} onRetry={handleSave} />
+            <Card
+              aria-busy={modelQuery.isLoading}
+              style={modelQuery.isLoading && model.type !== chart.type && styles.stale}
+            >
+              <ChartView key={model.type} model={model} onShowRows={showRows} onChangeConfig={updateConfig} />
+            </Card>
+            <ChipRow isWrapped>
+              {isDrawable && getChartDefinition(model.type).buildTable && (
+                <Chip
+                  icon="list-outline"
+                  label="View as table"
+                  onPress={() => navigation.navigate('ChartTable', { chart })}
+                />
+              )}
+              {chart.filter && (
+                <Chip
+                  icon="close-circle-outline"
+                  label="Remove filter"
+                  onPress={() => updateChart({ filter: null })}
+                />
+              )}
+            </ChipRow>
+          </ScrollContent>
+        )}
+      </QueryView>
+      <DiscardGuard
+        hasChanges={hasChanges && Boolean(chart.id)}
+        message="Your changes to this chart have not been saved."
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.md, gap: spacing.sm },
+  save: { marginHorizontal: spacing.xs, minWidth: 64 },
+  stale: { opacity: 0.5 },
+});
+
+export default ChartEditor;

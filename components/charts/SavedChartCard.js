@@ -1,0 +1,21 @@
+import { getChartDefinition } from '../../analysis/charts/registry';
+import { useChartModel } from '../../hooks/useChartModel';
+import ListCard from '../ListCard';
+import ChartThumbnail from './ChartThumbnail';
+
+const Thumbnail = ({ chart }) => (
+  <ChartThumbnail type={chart.type} model={useChartModel(chart).data} width={84} height={60} />
+);
+
+/** A saved chart with its thumbnail. Other props go to `ListCard`. */
+const SavedChartCard = ({ chart, ...cardProps }) => (
+  <ListCard
+    // The key stops a recycled card from showing the previous chart's drawing.
+    leading={<Thumbnail key={chart.id} chart={chart} />}
+    title={chart.name}
+    details={[`${getChartDefinition(chart.type).label} · ${chart.datasetName}`]}
+    {...cardProps}
+  />
+);
+
+export default SavedChartCard;

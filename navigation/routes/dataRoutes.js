@@ -1,0 +1,3 @@
+import DatasetScreen from '../../screens/DatasetScreen';
+
+export const DATA_ROUTES = [{ name: 'Dataset', component: DatasetScreen }];

@@ -1,0 +1,3 @@
+import ImportScreen from '../../screens/ImportScreen';
+
+export const IMPORT_ROUTES = [{ name: 'Import', component: ImportScreen }];
