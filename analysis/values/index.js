@@ -1,43 +1,67 @@
-import { formatIsoDate } from '../../utils/formatDate';
-import { parseDate } from './dates';
-import { parseNumber } from './numbers';
+import { parseCoordinate } from './coordinates';
+import { formatDateCell, parseDate, parseDateWithInstant } from './dates';
+import { formatNumberCell, parseNumber } from './numbers';
 
 // A column is `{ id, index, name, type, format }`. `format` may hold:
 //   decimalSeparator  '.' or ','
-//   dateOrder         'dmy', 'mdy' or 'ymd'
 //   isPercent         values are fractions, shown and typed as percentages
-//   currencySymbol    the sign that the column's cells carry
+//   currencySymbol    the currency of the values
+//   currencyPosition  'prefix' or 'suffix', if the cell text carries the symbol
+//   dateOrder         'dmy', 'mdy' or 'ymd'. A leading four-digit year or a month name overrides it.
+//   dateSeparator     the character between day, month and year, absent for ISO dates
+//   hasMonthNames     months are written as names
 //   hasOffsets        dates carry UTC offsets
 
-const EMPTY_MARKERS = new Set(['', 'n/a', 'na', 'null', 'nan', '-', '.']);
+const WORKBOOK_ERRORS = [
+  '#div/0!',
+  '#n/a',
+  '#name?',
+  '#null!',
+  '#num!',
+  '#ref!',
+  '#value!',
+  '#spill!',
+  '#calc!',
+];
+const EMPTY_MARKERS = new Set(['', 'n/a', 'na', 'null', 'nan', '-', '–', '—', '.', ...WORKBOOK_ERRORS]);
 
 export const isNumericType = (type) => type === 'number' || type === 'lat' || type === 'lon';
+
+/** Whether trimmed `text` is blank or stands for a missing value, as "N/A" does. */
+export const isEmptyMarker = (text) => EMPTY_MARKERS.has(text.toLowerCase());
 
 /** Whether `cell` counts as empty in `column`. A text column keeps markers such as "N/A" as text. */
 export function isEmptyCell(cell, column) {
   const text = cell.trim();
-  return column.type === 'text' ? text === '' : EMPTY_MARKERS.has(text.toLowerCase());
+  return column.type === 'text' ? text === '' : isEmptyMarker(text);
 }
 
 /**
- * Returns `parseValue(cell)`, which gives a number, a date as epoch milliseconds or trimmed
- * lower-case text, and null for an empty or mismatched cell.
+ * Returns `parseValue(cell)`, which gives a number, a date's written time as epoch milliseconds or
+ * trimmed lower-case text, and null for an empty or mismatched cell.
  */
-export function createValueParser({ type, format }) {
+export function createValueParser({ type, format: { dateOrder, decimalSeparator } }) {
   if (type === 'text') return (cell) => cell.trim().toLowerCase() || null;
-  if (type === 'date') return (cell) => parseDate(cell.trim(), format.dateOrder);
-  return (cell) => parseNumber(cell.trim(), format.decimalSeparator);
+  if (type === 'date') return (cell) => parseDate(cell, dateOrder);
+  if (type === 'number') return (cell) => parseNumber(cell, decimalSeparator);
+  return (cell) => parseCoordinate(cell, type);
+}
+
+/** Like `createValueParser`, but a date with `hasOffsets` gives `[writtenEpochMs, instantEpochMs]`. */
+export function createStoredValueParser(column) {
+  const { dateOrder, hasOffsets } = column.format;
+  if (column.type === 'date' && hasOffsets) return (cell) => parseDateWithInstant(cell, dateOrder);
+  return createValueParser(column);
 }
 
 /** Returns `parseRow(cells)`, which gives the row's `parsed_values`. */
 export function createRowParser(columns) {
-  const parsers = columns.map(createValueParser);
+  const parsers = columns.map(createStoredValueParser);
   return (cells) => parsers.map((parseValue, index) => parseValue(cells[index]));
 }
 
-/** Returns the cell text that `column` parses back to the number or date `value`. */
+/** Returns cell text in the format of `column`, which parses back to the number or date `value`. */
 export function formatCell(value, { type, format }) {
-  if (type === 'date') return formatIsoDate(value).replace('T', ' ');
-  const text = format.isPercent ? `${Number((value * 100).toPrecision(15))}%` : String(value);
-  return format.decimalSeparator === ',' ? text.replace('.', ',') : text;
+  if (type === 'date') return formatDateCell(value, format);
+  return formatNumberCell(value, type === 'number' ? format : { decimalSeparator: format.decimalSeparator });
 }

@@ -1,11 +1,91 @@
-const NUMBER_PATTERN = /^([-+]?)[$€£]?(\d[\d,]*\.?\d*|\.\d+)(e[-+]?\d+)?(%?)$/i;
+const CURRENCY_CODES =
+  'USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|HKD|SGD|INR|BRL|MXN|SEK|NOK|DKK|PLN|CZK|HUF|RUB|TRY|ZAR|KRW';
+const CURRENCY = `[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫₱₴₦฿₿]|${CURRENCY_CODES}|kr\\.?|zł|Kč|Ft|Rs\\.?|Rp`;
+const SIGN = '[-+−–]';
+const NUMBER_PATTERN = new RegExp(
+  `^(${SIGN})?\\s?(?:(${CURRENCY})\\s*)?(${SIGN}|\\()?([.,]?\\d(?:[\\d.,'’\\s]*\\d)?\\.?)(?:[eE]([-+]?\\d+))?` +
+    `\\s?([kKMB%])?(\\))?\\s?(${CURRENCY})?(-)?$`,
+);
+// Groups have three digits, or two before the last in the Indian style.
+const DIGITS_PATTERNS = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
+};
+const EXPONENTS_BY_SUFFIX = { k: 3, K: 3, M: 6, B: 9, '%': -2 };
+const CODE_PATTERN = /^(?:0\d{2,}|-?\d{16,})$/;
+const DIGIT_NINE = 57;
 
-/** Returns the number that trimmed `text` spells, or null. */
-export function parseNumber(text, decimalSeparator) {
-  const normalizedText = decimalSeparator === ',' ? text.replace(/\./g, '').replace(',', '.') : text;
-  const match = NUMBER_PATTERN.exec(normalizedText);
+/**
+ * Splits trimmed `text` into `{ digits, exponent, isNegative, isPercent, currencyPrefix,
+ * currencySuffix }` without deciding what its separators mean, or returns null.
+ */
+export function splitNumber(text) {
+  const isParenthesized = text[0] === '(' && text.endsWith(')');
+  const match = NUMBER_PATTERN.exec(isParenthesized ? text.slice(1, -1).trim() : text);
   if (!match) return null;
-  const [, sign, digits, exponent = '', percentSign] = match;
-  const value = Number(sign + digits.replace(/,/g, '') + exponent);
-  return percentSign ? Number(`${value}e-2`) : value;
+  const innerSign = match[3];
+  if ((innerSign === '(') !== (match[7] === ')')) return null;
+  const signs = (isParenthesized ? '(' : '') + (match[1] ?? '') + (innerSign ?? '') + (match[9] ?? '');
+  if (signs.length > 1) return null;
+  return {
+    digits: match[4],
+    exponent: Number(match[5] ?? 0) + (EXPONENTS_BY_SUFFIX[match[6]] ?? 0),
+    isNegative: signs !== '' && signs !== '+',
+    isPercent: match[6] === '%',
+    currencyPrefix: match[2],
+    currencySuffix: match[8],
+  };
+}
+
+/** Returns the value of a result of `splitNumber`, or null if its digits contradict `decimalSeparator`. */
+export function evaluateNumber({ digits, exponent, isNegative }, decimalSeparator) {
+  const match = DIGITS_PATTERNS[decimalSeparator].exec(digits);
+  if (!match) return null;
+  // Scaling through the exponent keeps 4.96% at exactly 0.0496.
+  const value = Number(`${match[1].replace(/\D/g, '')}.${match[2] ?? ''}e${exponent}`);
+  if (!Number.isFinite(value)) return null;
+  return isNegative ? 0 - value : value;
+}
+
+/** Returns the value of `text` if it is a bare decimal such as "-12.5", and NaN otherwise. */
+export function parsePlainNumber(text) {
+  const value = +text;
+  // `+text` also accepts "Infinity", "0x1F" and blank text.
+  const isPlain = value === 0 ? text.includes('0') : value - value === 0;
+  return isPlain && !(text.charCodeAt(1) > DIGIT_NINE || text.charCodeAt(0) <= 32) ? value + 0 : NaN;
+}
+
+/** Returns the number that `cell` spells, or null. */
+export function parseNumber(cell, decimalSeparator = '.') {
+  if (decimalSeparator === '.' || !cell.includes('.')) {
+    const value = parsePlainNumber(cell);
+    if (!Number.isNaN(value)) return value;
+  }
+  const parts = splitNumber(cell.trim());
+  return parts && evaluateNumber(parts, decimalSeparator);
+}
+
+/** Whether trimmed `text` is an integer that a number would damage: "00420", or over 15 digits. */
+export function isCode(text) {
+  return (text.length > 15 || text[0] === '0') && CODE_PATTERN.test(text);
+}
+
+/** Returns the digits of `value` times 100. Moving the decimal point adds no rounding error. */
+function formatPercentage(value) {
+  const [mantissa, exponent] = Math.abs(value).toExponential().split('e');
+  const digits = mantissa.replace('.', '');
+  const integerLength = value === 0 ? 1 : Number(exponent) + 3;
+  if (Math.abs(integerLength) > 20) return `${mantissa}e${integerLength - 1}`;
+  if (integerLength <= 0) return `0.${'0'.repeat(-integerLength)}${digits}`;
+  if (integerLength >= digits.length) return digits.padEnd(integerLength, '0');
+  return `${digits.slice(0, integerLength)}.${digits.slice(integerLength)}`;
+}
+
+/** Returns the text that `parseNumber` reads back as exactly `value`. */
+export function formatNumberCell(value, { decimalSeparator, isPercent, currencySymbol, currencyPosition }) {
+  const digits = isPercent ? `${formatPercentage(value)}%` : String(Math.abs(value));
+  const text = decimalSeparator === ',' ? digits.replace('.', ',') : digits;
+  const sign = value < 0 ? '-' : '';
+  if (currencyPosition === 'prefix') return `${sign}${currencySymbol}${text}`;
+  return currencyPosition === 'suffix' ? `${sign}${text} ${currencySymbol}` : sign + text;
 }
