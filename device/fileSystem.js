@@ -1,20 +1,27 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+// `Paths.join` leaves `[`, `]` and `|` unescaped, and Android's `java.net.URI` rejects them.
+// The URI of a directory ends in a slash on both platforms.
+const resolveUri = (directory, relativePath) =>
+  directory.uri + relativePath.split('/').map(encodeURIComponent).join('/');
+
+// iOS may report a name in decomposed Unicode, whatever form it was created in.
+const getEntryName = (entry) => entry.name.normalize('NFC');
+
 const describeFile = (file) => ({
-  name: file.name,
+  name: getEntryName(file),
   uri: file.uri,
   size: file.size,
   modifiedAtMs: file.lastModified,
 });
 
-function createParentDirectory(file) {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-}
-
-/** Local files by URI. Only `moveFile` is asynchronous. */
+/**
+ * Local files by URI. A URI is percent-encoded, so build it with `getDocumentUri` or `getCacheUri`
+ * and read a name with `getFileInfo`. Only `moveFile` is asynchronous.
+ */
 export const fileSystem = {
-  getDocumentUri: (relativePath) => Paths.join(Paths.document, ...relativePath.split('/')),
-  getCacheUri: (relativePath) => Paths.join(Paths.cache, ...relativePath.split('/')),
+  getDocumentUri: (relativePath) => resolveUri(Paths.document, relativePath),
+  getCacheUri: (relativePath) => resolveUri(Paths.cache, relativePath),
 
   /** Returns `{ size, readBytes(offset, length), close }`. A read stops at the end of the file. */
   openReader(uri) {
@@ -28,7 +35,10 @@ export const fileSystem = {
     return { size, readBytes, close: () => handle.close() };
   },
 
-  /** Creates or empties the file, with its directories, and returns `{ writeBytes(bytes), close }`. */
+  /**
+   * Creates or empties the file, with its directories, and returns `{ writeBytes(bytes), close }`.
+   * `bytes` must be a Uint8Array, and may be a view of a larger buffer.
+   */
   openWriter(uri) {
     const file = new File(uri);
     file.create({ intermediates: true, overwrite: true });
@@ -47,7 +57,7 @@ export const fileSystem = {
     const directory = new Directory(uri);
     const entries = directory.exists ? directory.list() : [];
     return entries.map((entry) => ({
-      name: entry.name,
+      name: getEntryName(entry),
       uri: entry.uri,
       isDirectory: entry instanceof Directory,
     }));
@@ -55,9 +65,9 @@ export const fileSystem = {
 
   /** Moves a file, creating the destination's directories and replacing a file there. */
   async moveFile(sourceUri, destinationUri) {
-    const destination = new File(destinationUri);
-    createParentDirectory(destination);
-    await new File(sourceUri).move(destination, { overwrite: true });
+    // `File.parentDirectory` would decode the characters that `resolveUri` escaped.
+    new Directory(destinationUri, '..').create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(new File(destinationUri), { overwrite: true });
   },
 
   /** Deletes a file, or a directory with its contents, if it exists. */

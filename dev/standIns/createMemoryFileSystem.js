@@ -11,10 +11,31 @@ function concatenateChunks(chunks) {
   return bytes;
 }
 
-const getBaseName = (uri) => uri.slice(uri.lastIndexOf('/') + 1);
+const encodePath = (relativePath) => relativePath.split('/').map(encodeURIComponent).join('/');
+const getBaseName = (uri) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1)).normalize('NFC');
 const toDirectoryPrefix = (uri) => (uri.endsWith('/') ? uri : `${uri}/`);
 
-/** Stands in for `device/fileSystem.js`, and adds `readFile`, `writeFile` and `listUris` for tests. */
+/** Returns `methods` with a `close`, after which they throw, as a native file handle does. */
+function createHandle(uri, methods) {
+  let isClosed = false;
+  const guardMethod =
+    (method) =>
+    (...parameters) => {
+      if (isClosed) throw new Error(`the handle of ${uri} is closed`);
+      return method(...parameters);
+    };
+  return {
+    ...Object.fromEntries(Object.entries(methods).map(([name, method]) => [name, guardMethod(method)])),
+    close() {
+      isClosed = true;
+    },
+  };
+}
+
+/**
+ * Stands in for `device/fileSystem.js`, with percent-encoded URIs as on a phone. It adds `readFile`,
+ * `writeFile` and `listUris` for tests.
+ */
 export function createMemoryFileSystem() {
   const filesByUri = new Map();
 
@@ -32,22 +53,24 @@ export function createMemoryFileSystem() {
     readFile,
     writeFile,
     listUris,
-    getDocumentUri: (relativePath) => DOCUMENT_URI + relativePath,
-    getCacheUri: (relativePath) => CACHE_URI + relativePath,
+    getDocumentUri: (relativePath) => DOCUMENT_URI + encodePath(relativePath),
+    getCacheUri: (relativePath) => CACHE_URI + encodePath(relativePath),
 
     openReader(uri) {
       const bytes = readFile(uri);
-      return {
-        size: bytes.length,
-        readBytes: (offset, length) => bytes.slice(offset, offset + length),
-        close() {},
-      };
+      const readBytes = (offset, length) => bytes.slice(offset, offset + length);
+      return { size: bytes.length, ...createHandle(uri, { readBytes }) };
     },
 
     openWriter(uri) {
       writeFile(uri, new Uint8Array(0));
       const file = filesByUri.get(uri);
-      return { writeBytes: (bytes) => file.chunks.push(new Uint8Array(bytes)), close() {} };
+      function writeBytes(bytes) {
+        // `instanceof` fails across Jest's realms.
+        if (bytes[Symbol.toStringTag] !== 'Uint8Array') throw new TypeError('bytes is not a Uint8Array');
+        file.chunks.push(new Uint8Array(bytes));
+      }
+      return createHandle(uri, { writeBytes });
     },
 
     getFileInfo(uri) {
@@ -61,7 +84,7 @@ export function createMemoryFileSystem() {
       const prefix = toDirectoryPrefix(uri);
       const names = new Set(listUris(prefix).map((fileUri) => fileUri.slice(prefix.length).split('/')[0]));
       return [...names].map((name) => ({
-        name,
+        name: getBaseName(name),
         uri: prefix + name,
         isDirectory: !filesByUri.has(prefix + name),
       }));

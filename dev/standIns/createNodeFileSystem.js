@@ -31,7 +31,9 @@ export function createNodeFileSystem(rootDirectory) {
 
     getFileInfo(uri) {
       const stats = fs.statSync(uri, { throwIfNoEntry: false });
-      return stats ? { name: path.basename(uri), uri, size: stats.size, modifiedAtMs: stats.mtimeMs } : null;
+      return stats?.isFile()
+        ? { name: path.basename(uri), uri, size: stats.size, modifiedAtMs: stats.mtimeMs }
+        : null;
     },
 
     listDirectory(uri) {
