@@ -11,8 +11,8 @@ function createConfig(assetDirectory) {
     scheme: 'plotsheet',
     version,
     platforms: ['ios', 'android'],
-    // The app locks itself to portrait, and unlocks for the full-screen chart.
-    orientation: 'default',
+    // The full-screen chart lifts this lock while it is open.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
     ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, requireFullScreen: true },

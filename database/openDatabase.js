@@ -7,6 +7,13 @@ const MIGRATIONS = [initialSchema];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+// `auto_vacuum` and `journal_size_limit` return the space of deleted data and of large transactions.
+const CONNECTION_SETTINGS_SQL = `
+  PRAGMA auto_vacuum = FULL;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
+  PRAGMA foreign_keys = ON`;
+
 async function migrateSchema(transaction) {
   const { user_version: version } = await transaction.readFirst('PRAGMA user_version');
   if (version > SCHEMA_VERSION) {
@@ -20,9 +27,7 @@ async function migrateSchema(transaction) {
 /** Configures `connection`, migrates it to `SCHEMA_VERSION` and returns the queued database. */
 export async function openDatabase(connection) {
   try {
-    await connection.execAsync(
-      'PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON',
-    );
+    await connection.execAsync(CONNECTION_SETTINGS_SQL);
     const database = createDatabase(connection);
     await database.runTransaction(migrateSchema);
     return database;

@@ -1,13 +1,23 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useServices } from './contexts';
 import { useQuery } from './useQuery';
 
-/** Queries the model of `chart`, which must keep its identity between renders. */
+/** Queries the model of `chart`, and adds its `defaultTitle`. A new name or title loads nothing. */
 export function useChartModel(chart) {
   const { charts } = useServices();
-  return useQuery(
-    useCallback((options) => charts.loadChartModel(chart, options), [charts, chart]),
-    ['datasets'],
+  const { datasetId, type, filter, comparedSeries } = chart;
+  const { title, ...config } = chart.config;
+  const requestJson = JSON.stringify({ datasetId, type, config, filter, comparedSeries });
+  const loadModel = useCallback(
+    (options) => charts.loadChartModel(JSON.parse(requestJson), options),
+    [charts, requestJson],
   );
+  const query = useQuery(loadModel, ['datasets']);
+  const loadedModel = query.data;
+  const model = useMemo(
+    () => loadedModel && { ...loadedModel, title: title?.trim() || loadedModel.title },
+    [loadedModel, title],
+  );
+  return { ...query, data: model, defaultTitle: loadedModel?.title };
 }

@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import OverlayHost from '../components/OverlayHost';
 import SnackbarHost from '../components/SnackbarHost';
 import ChartBuilderScreen from '../screens/ChartBuilderScreen';
+import ChartTableScreen from '../screens/ChartTableScreen';
+import FullScreenChartScreen from '../screens/FullScreenChartScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { useTheme } from '../theme';
 import { BACKUP_ROUTES } from './routes/backupRoutes';
@@ -20,6 +22,9 @@ const Stack = createStackNavigator();
 const ROUTES = [
   { name: 'Tabs', component: TabNavigator },
   { name: 'ChartBuilder', component: ChartBuilderScreen },
+  // A swipe from the edge pans the chart instead of leaving it.
+  { name: 'FullScreenChart', component: FullScreenChartScreen, options: { gestureEnabled: false } },
+  { name: 'ChartTable', component: ChartTableScreen },
   { name: 'Settings', component: SettingsScreen },
   ...IMPORT_ROUTES,
   ...DATA_ROUTES,

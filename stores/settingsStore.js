@@ -6,6 +6,8 @@ const DEFAULT_SETTINGS = {
   themeMode: 'system',
   hasSeenWorkbookWarning: false,
   showsMapBorders: false,
+  // null leaves the choice to the screen's height.
+  showsChartSuggestions: null,
 };
 
 export const SettingsContext = createContext(null);

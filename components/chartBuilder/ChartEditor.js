@@ -38,6 +38,8 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
   const model = modelQuery.data;
   const isDrawable = Boolean(model) && !model.emptyMessage;
   const hasChanges = chart !== baselineChart;
+  // Trying types and columns on a new chart is not an edit to protect; typed text is.
+  const isWorthKeeping = Boolean(chart.id || chart.config.title || chart.config.unit);
   const isSaved = Boolean(chart.id) && !hasChanges;
 
   const handleSave = () =>
@@ -88,7 +90,7 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
         <ChartSettingsPanel
           store={store}
           dataset={dataset}
-          defaultTitle={model?.title}
+          defaultTitle={modelQuery.defaultTitle}
           startsOpen={startsWithSettings}
         />
       }
@@ -127,7 +129,7 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
         )}
       </QueryView>
       <DiscardGuard
-        hasChanges={hasChanges && Boolean(chart.id)}
+        hasChanges={hasChanges && isWorthKeeping}
         message="Your changes to this chart have not been saved."
       />
     </Screen>

@@ -8,10 +8,13 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useQuery } from '../../hooks/useQuery';
 import { createThemedStyles } from '../../theme';
 import AppText from '../AppText';
+import ErrorBanner from '../ErrorBanner';
 import Touchable from '../Touchable';
 import ChartThumbnail from './ChartThumbnail';
 
 const THUMBNAIL_HEIGHT = 52;
+const CARD_HEIGHT = 108;
+const PLACEHOLDER_KEYS = ['first', 'second', 'third'];
 
 const SuggestionCard = ({ chart, model }) => {
   const styles = useStyles();
@@ -41,17 +44,28 @@ const SuggestionCard = ({ chart, model }) => {
   );
 };
 
-/** A row of up to three drawn charts that suit `dataset`. It is empty while they load or if none suits. */
+/** A row of up to three drawn charts that suit `dataset`. */
 const ChartSuggestions = ({ dataset, style }) => {
   const styles = useStyles();
   const { charts } = useServices();
   const query = useQuery(
     useCallback((options) => charts.loadSuggestions(dataset, options), [charts, dataset]),
   );
-  if (!query.data?.length) return null;
+  if (query.error) return <ErrorBanner error={query.error} onRetry={query.reload} />;
+  if (query.data?.length === 0) {
+    return (
+      <AppText variant="caption" color="secondaryText" style={style}>
+        No chart to suggest. Choose Chart to build one.
+      </AppText>
+    );
+  }
   return (
     <View style={[styles.row, style]}>
-      {query.data.map(({ chart, model }) => (
+      {!query.data &&
+        PLACEHOLDER_KEYS.map((key) => (
+          <View key={key} aria-hidden style={[styles.card, styles.placeholder]} />
+        ))}
+      {query.data?.map(({ chart, model }) => (
         <SuggestionCard key={chart.type} chart={chart} model={model} />
       ))}
     </View>
@@ -63,6 +77,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: {
     flex: 1,
     maxWidth: 240,
+    minHeight: CARD_HEIGHT,
     padding: spacing.sm,
     gap: 6,
     borderRadius: radii.card,
@@ -70,6 +85,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  placeholder: { borderColor: colors.divider, backgroundColor: colors.divider },
   thumbnail: { height: THUMBNAIL_HEIGHT },
 }));
 

@@ -56,7 +56,7 @@ const ChartView = ({
 
   return (
     <View style={[styles.chart, isFullScreen && styles.fill]}>
-      <View style={styles.header}>
+      <View style={[styles.header, isFullScreen && styles.fullScreenHeader]}>
         <View accessible aria-label={model.summary ?? model.title} style={styles.fill}>
           <AppText variant="subtitle" numberOfLines={isFullScreen ? 1 : 3}>
             {model.title}
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
   fill: { flex: 1 },
   header: { flexDirection: 'row', gap: spacing.sm },
+  // Leaves room for the screen's exit button.
+  fullScreenHeader: { paddingRight: spacing.xxl },
   notice: { flexDirection: 'row', gap: 6 },
   empty: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
   emptyText: { maxWidth: 260, textAlign: 'center' },

@@ -1,11 +1,18 @@
+import { useCallback } from 'react';
+
 import { getChartDefinition } from '../../analysis/charts/registry';
-import { useChartModel } from '../../hooks/useChartModel';
+import { useServices } from '../../hooks/contexts';
+import { useQuery } from '../../hooks/useQuery';
 import ListCard from '../ListCard';
 import ChartThumbnail from './ChartThumbnail';
 
-const Thumbnail = ({ chart }) => (
-  <ChartThumbnail type={chart.type} model={useChartModel(chart).data} width={84} height={60} />
-);
+const Thumbnail = ({ chart }) => {
+  const { charts } = useServices();
+  const query = useQuery(
+    useCallback((options) => charts.loadThumbnailModel(chart, options), [charts, chart]),
+  );
+  return <ChartThumbnail type={chart.type} model={query.data} width={84} height={60} />;
+};
 
 /** A saved chart with its thumbnail. Other props go to `ListCard`. */
 const SavedChartCard = ({ chart, ...cardProps }) => (

@@ -56,7 +56,8 @@ CREATE TABLE workbook_rows (
   row_index INTEGER NOT NULL,
   cells TEXT NOT NULL,
   PRIMARY KEY (dataset_id, sheet_index, row_index),
-  FOREIGN KEY (dataset_id, sheet_index) REFERENCES workbook_sheets (dataset_id, sheet_index) ON DELETE CASCADE
+  FOREIGN KEY (dataset_id, sheet_index) REFERENCES workbook_sheets (dataset_id, sheet_index)
+    ON DELETE CASCADE ON UPDATE CASCADE
 ) WITHOUT ROWID;
 
 CREATE TABLE search_filters (

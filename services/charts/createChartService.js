@@ -6,6 +6,7 @@ import { AppError } from '../../utils/AppError';
 import { truncateName, validateName } from '../../utils/names';
 import { getExcludedRowIndex } from '../createViewService';
 import { getBatchRowCount } from '../rowBatches';
+import { createThumbnailLoader } from './createThumbnailLoader';
 import { loadChartModel } from './loadChartModel';
 
 const MAX_PROFILE_ROW_COUNT = 500;
@@ -78,6 +79,7 @@ export function createChartService({ database, adapters, changes, services }) {
     saveChart,
     deleteChart,
     loadProfile,
+    loadThumbnailModel: createThumbnailLoader({ services, changes }),
     listCharts: () => chartRepository.listCharts(database),
     duplicateChart: (chart) =>
       saveChart({ ...chart, id: undefined, name: truncateName(`Copy of ${chart.name}`) }),
