@@ -1,45 +1,62 @@
+import { bisectLeft, range } from 'd3-array';
+
 import { MAX_CHART_POINT_COUNT } from '../../utils/limits';
 
-// A bucket contributes its minimum, its maximum and, when it is empty, one gap.
+// A bucket contributes its minimum and its maximum, or one gap when it holds only nulls.
 const POINTS_PER_BUCKET = 2;
 
+function appendExtremes(indexes, values, startIndex, endIndex) {
+  let minIndex = startIndex;
+  let maxIndex = startIndex;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const value = values[index];
+    if (value === null) continue;
+    if (value < min) {
+      min = value;
+      minIndex = index;
+    }
+    if (value > max) {
+      max = value;
+      maxIndex = index;
+    }
+  }
+  indexes.push(minIndex < maxIndex ? minIndex : maxIndex);
+  if (minIndex !== maxIndex) indexes.push(minIndex < maxIndex ? maxIndex : minIndex);
+}
+
 /**
- * Returns the ascending indexes of at most `maxPointCount` points of `values[startIndex..endIndex)`:
- * both ends, and each bucket's minimum and maximum, so that spikes survive.
+ * Returns the ascending indexes of at most `maxPointCount` (4 or more) points of
+ * `values[startIndex..endIndex)`: both ends, and each bucket's minimum and maximum, so that spikes
+ * survive. With the ascending `xValues`, buckets are equally wide instead of equally full, so that
+ * a sparse stretch keeps its shape beside a dense one.
  */
 export function sampleIndexes(
   values,
   maxPointCount = MAX_CHART_POINT_COUNT,
   startIndex = 0,
   endIndex = values.length,
+  xValues = null,
 ) {
-  const pointCount = endIndex - startIndex;
-  if (pointCount <= maxPointCount)
-    return Array.from({ length: pointCount }, (_, offset) => startIndex + offset);
+  if (endIndex - startIndex <= maxPointCount) return range(startIndex, endIndex);
 
-  const bucketSize = Math.ceil((pointCount - 2) / Math.floor((maxPointCount - 2) / POINTS_PER_BUCKET));
+  const firstInnerIndex = startIndex + 1;
+  const lastIndex = endIndex - 1;
+  const bucketCount = Math.max(1, Math.floor((maxPointCount - 2) / POINTS_PER_BUCKET));
+  const xSpan = xValues ? xValues[lastIndex - 1] - xValues[firstInnerIndex] : 0;
+  const findBucketEnd = (ratio) =>
+    xSpan > 0 && ratio < 1
+      ? bisectLeft(xValues, xValues[firstInnerIndex] + xSpan * ratio, firstInnerIndex, lastIndex)
+      : firstInnerIndex + Math.round((lastIndex - firstInnerIndex) * ratio);
+
   const indexes = [startIndex];
-  for (let bucketStart = startIndex + 1; bucketStart < endIndex - 1; bucketStart += bucketSize) {
-    const bucketEnd = Math.min(bucketStart + bucketSize, endIndex - 1);
-    let minIndex = bucketStart;
-    let maxIndex = bucketStart;
-    let min = Infinity;
-    let max = -Infinity;
-    for (let index = bucketStart; index < bucketEnd; index += 1) {
-      const value = values[index];
-      if (value === null) continue;
-      if (value < min) {
-        min = value;
-        minIndex = index;
-      }
-      if (value > max) {
-        max = value;
-        maxIndex = index;
-      }
-    }
-    indexes.push(Math.min(minIndex, maxIndex));
-    if (minIndex !== maxIndex) indexes.push(Math.max(minIndex, maxIndex));
+  let bucketStart = firstInnerIndex;
+  for (let bucketNumber = 1; bucketNumber <= bucketCount; bucketNumber += 1) {
+    const bucketEnd = findBucketEnd(bucketNumber / bucketCount);
+    if (bucketEnd > bucketStart) appendExtremes(indexes, values, bucketStart, bucketEnd);
+    bucketStart = bucketEnd;
   }
-  indexes.push(endIndex - 1);
+  indexes.push(lastIndex);
   return indexes;
 }
