@@ -1,24 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
-import { estimateTextWidth } from './plotLayout';
+import { positionXLabels } from './plotLayout';
 import SvgLabel from './SvgLabel';
-
-const MIN_LABEL_GAP = 6;
-
-// Shifts a label away from the edge, and drops one that would touch its neighbour.
-function positionXLabels({ xAxis, xScale, width }) {
-  const labels = [];
-  let previousRight = -Infinity;
-  for (const { value, label } of xAxis.ticks) {
-    const halfWidth = estimateTextWidth(label) / 2;
-    const x = Math.min(width - halfWidth, Math.max(halfWidth, xScale(value)));
-    if (x - halfWidth < previousRight + MIN_LABEL_GAP) continue;
-    labels.push({ value, label, x });
-    previousRight = x + halfWidth;
-  }
-  return labels;
-}
 
 /** The horizontal gridlines and the labels of both axes, for a `layout` from `layOutPlot`. */
 const PlotAxes = ({ layout }) => {
@@ -31,6 +15,9 @@ const PlotAxes = ({ layout }) => {
         stroke={colors.border}
         strokeWidth={0.75}
       />
+      {yAxis.domain[0] < 0 && yAxis.domain[1] > 0 && (
+        <Path d={`M${left} ${yScale(0)}H${right}`} stroke={colors.icon} strokeWidth={0.75} />
+      )}
       {yAxis.ticks.map(({ value, label }) => (
         <SvgLabel key={value} x={left - 8} y={yScale(value)} textAnchor="end">
           {label}
