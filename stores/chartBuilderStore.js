@@ -9,15 +9,15 @@ export function createChartBuilderStore(initialChart, profile) {
     chart: initialChart,
     baselineChart: initialChart,
     // Returning to a type restores the settings that it had.
-    configsByType: {},
+    chartsByType: {},
 
     selectType: (type) =>
-      set(({ chart, configsByType }) => {
+      set(({ chart, chartsByType }) => {
         if (type === chart.type) return {};
-        const config = configsByType[type] ?? createInitialConfig(getChartDefinition(type), profile);
+        const { config = createInitialConfig(getChartDefinition(type), profile), comparedSeries = [] } = chartsByType[type] ?? {};
         return {
-          chart: { ...chart, type, config: { ...config, title: chart.config.title } },
-          configsByType: { ...configsByType, [chart.type]: chart.config },
+          chart: { ...chart, type, comparedSeries, config: { ...config, title: chart.config.title } },
+          chartsByType: { ...chartsByType, [chart.type]: chart },
         };
       }),
 

@@ -45,6 +45,7 @@ async function loadComparedSeries({ datasets, views }, comparedSeries, signal) {
       );
     loadedSeries.push({
       datasetName: dataset.name,
+      rowIndexes: await views.loadRowIndexes(dataset, view),
       x: await loadColumn(xColumnId),
       y: await loadColumn(yColumnId),
     });
