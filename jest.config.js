@@ -5,8 +5,6 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
   'internmap',
   '@exodus',
-  'supercluster',
-  'kdbush',
   'saxen',
   'react-native',
   '@react-native',

@@ -7,6 +7,7 @@ import SnackbarHost from '../components/SnackbarHost';
 import ChartBuilderScreen from '../screens/ChartBuilderScreen';
 import ChartTableScreen from '../screens/ChartTableScreen';
 import FullScreenChartScreen from '../screens/FullScreenChartScreen';
+import LicencesScreen from '../screens/LicencesScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { useTheme } from '../theme';
 import { BACKUP_ROUTES } from './routes/backupRoutes';
@@ -26,6 +27,7 @@ const ROUTES = [
   { name: 'FullScreenChart', component: FullScreenChartScreen, options: { gestureEnabled: false } },
   { name: 'ChartTable', component: ChartTableScreen },
   { name: 'Settings', component: SettingsScreen },
+  { name: 'Licences', component: LicencesScreen },
   ...IMPORT_ROUTES,
   ...DATA_ROUTES,
   ...EXPORT_ROUTES,

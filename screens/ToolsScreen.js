@@ -1,9 +1,9 @@
 import ActionCard from '../components/ActionCard';
-import Card from '../components/Card';
 import CardGrid from '../components/CardGrid';
 import ErrorBanner from '../components/ErrorBanner';
 import Icon from '../components/Icon';
 import ListRow from '../components/ListRow';
+import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import { useImportPicker } from '../hooks/useImportPicker';
@@ -40,7 +40,7 @@ const ToolsScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('LotterySimulator', {})}
           />
         </CardGrid>
-        <Card style={{ paddingVertical: 4 }}>
+        <RowGroup>
           <ListRow
             icon="time-outline"
             label="Recent exports"
@@ -48,7 +48,7 @@ const ToolsScreen = ({ navigation }) => {
             trailing={<Icon name="chevron-forward" />}
             onPress={() => navigation.navigate('RecentExports')}
           />
-        </Card>
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );

@@ -79,6 +79,7 @@ async function buildModel(services, dataset, chart, signal) {
     rowIndexes,
     comparedSeries,
     datasetName: dataset.name,
+    signal,
   });
 }
 
