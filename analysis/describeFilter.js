@@ -1,11 +1,21 @@
-const OPERATOR_LABELS = { contains: 'contains', eq: '=', gt: '>', lt: '<', between: 'between' };
+import { matchesEmptyCells } from './filters';
 
-function describeCondition(columns, { columnId, operator, value, value2 }) {
-  const columnName = columns.find(({ id }) => id === columnId).name;
-  return `${columnName} ${OPERATOR_LABELS[operator]} ${value}${operator === 'between' ? ` and ${value2}` : ''}`;
+const COMPARISON_SIGNS = { eq: '=', gt: '>', lt: '<' };
+
+/** Returns the user's text for one condition, such as "score > 50". */
+export function describeCondition(columns, condition) {
+  const { columnId, operator, value, value2 } = condition;
+  const name = columns.find(({ id }) => id === columnId)?.name ?? 'A removed column';
+  if (matchesEmptyCells(condition)) return `${name} is empty`;
+  if (operator === 'mismatched') return `${name} is mismatched`;
+  if (operator === 'contains') return `${name} contains “${value.trim()}”`;
+  if (operator === 'between') return `${name} between ${value.trim()} and ${value2.trim()}`;
+  return `${name} ${COMPARISON_SIGNS[operator]} ${value.trim()}`;
 }
 
-/** Returns the user's text for `filter`, such as "score > 50". */
-export function describeFilter(columns, filter) {
-  return filter.conditions.map((condition) => describeCondition(columns, condition)).join(', ');
+/** Returns the user's text for `filter`, such as "score > 50, any column contains “red”". */
+export function describeFilter(columns, { conditions, text = '' }) {
+  const descriptions = conditions.map((condition) => describeCondition(columns, condition));
+  if (text.trim() !== '') descriptions.push(`any column contains “${text.trim()}”`);
+  return descriptions.join(', ');
 }

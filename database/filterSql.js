@@ -1,31 +1,51 @@
-import { createValueParser } from '../analysis/values';
-import { getValueSql } from './columnSql';
+import { getConditionColumn, matchesEmptyCells, parseConditionValue } from '../analysis/filters';
+import { getCellSql, getIsEmptySql, getIsMismatchedSql, getValueSql } from './columnSql';
+import { buildCellContainsSql, buildRowContainsSql } from './containsSql';
 
-const COMPARISON_OPERATORS = { eq: '=', gt: '>', lt: '<' };
+// A bound is passed as JSON, so that SQLite converts its digits exactly as it does the stored value's.
+// Android would also clamp a bound number beyond 2^63.
+const BOUND_SQL = "(? ->> '$')";
 
-function buildConditionSql(column, { operator, value, value2 }) {
-  const parseValue = createValueParser(column);
+const withBounds = (sql, ...bounds) => ({ sql, parameters: bounds.map((bound) => JSON.stringify(bound)) });
+
+function buildComparisonSql(column, { operator, value, value2 }) {
   const valueSql = getValueSql(column);
-  if (operator === 'contains') return { sql: `instr(${valueSql}, ?) > 0`, parameters: [value.toLowerCase()] };
-  if (operator === 'between') {
-    return { sql: `${valueSql} BETWEEN ? AND ?`, parameters: [parseValue(value), parseValue(value2)] };
+  const [first, last] = parseConditionValue(value, column);
+  switch (operator) {
+    case 'gt':
+      return withBounds(`${valueSql} > ${BOUND_SQL}`, last);
+    case 'lt':
+      return withBounds(`${valueSql} < ${BOUND_SQL}`, first);
+    case 'eq':
+      return withBounds(`${valueSql} BETWEEN ${BOUND_SQL} AND ${BOUND_SQL}`, first, last);
+    case 'between': {
+      const [otherFirst, otherLast] = parseConditionValue(value2, column);
+      const sql = `${valueSql} BETWEEN min(${BOUND_SQL}, ${BOUND_SQL}) AND max(${BOUND_SQL}, ${BOUND_SQL})`;
+      return withBounds(sql, first, otherFirst, last, otherLast);
+    }
+    default:
+      throw new RangeError(`operator "${operator}" is not supported`);
   }
-  return { sql: `${valueSql} ${COMPARISON_OPERATORS[operator]} ?`, parameters: [parseValue(value)] };
+}
+
+function buildConditionSql(column, condition) {
+  if (matchesEmptyCells(condition)) return { sql: getIsEmptySql(column), parameters: [] };
+  if (condition.operator === 'mismatched') return { sql: getIsMismatchedSql(column), parameters: [] };
+  if (condition.operator === 'contains') return buildCellContainsSql(getCellSql(column), condition.value);
+  return buildComparisonSql(column, condition);
 }
 
 /**
- * Returns `{ sql, parameters }`, a predicate over `dataset_rows` for `filter`, which is null or
- * `{ conditions: [{ columnId, operator, value, value2 }], text }`.
+ * Returns `{ sql, parameters }`, a predicate over `dataset_rows` for `filter`, which may be null; see
+ * `analysis/filters.js`. Throws an `AppError` if a condition no longer suits `columns`.
  */
 export function buildFilterSql(columns, filter) {
   const predicates = (filter?.conditions ?? []).map((condition) =>
-    buildConditionSql(
-      columns.find(({ id }) => id === condition.columnId),
-      condition,
-    ),
+    buildConditionSql(getConditionColumn(columns, condition), condition),
   );
+  if (filter?.text?.trim()) predicates.push(buildRowContainsSql(filter.text));
   return {
-    sql: predicates.map(({ sql }) => sql).join(' AND ') || 'true',
+    sql: predicates.map(({ sql }) => `(${sql})`).join(' AND ') || 'true',
     parameters: predicates.flatMap(({ parameters }) => parameters),
   };
 }

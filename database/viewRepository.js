@@ -4,43 +4,57 @@ import { buildFilterSql } from './filterSql';
 // A view selects and orders the rows of a dataset:
 // `{ filter, sort: { columnId, isDescending }, excludedRowIndex }`, each part optional.
 
-function buildOrderSql(dataset, sort) {
-  if (!sort) return 'row_index';
-  const column = dataset.columns.find(({ id }) => id === sort.columnId);
-  return `${getSortKeySql(column)} ${sort.isDescending ? 'DESC' : 'ASC'} NULLS LAST, row_index`;
+// A totals row stays below the rows that it sums, unless the user counts it as one of them.
+function buildOrderSql(dataset, { sort, excludedRowIndex = null }) {
+  const { columns, totalsRowIndex, includesTotalsRow } = dataset;
+  const column = columns.find(({ id }) => id === sort.columnId);
+  const pinsTotalsRow = totalsRowIndex !== null && totalsRowIndex !== excludedRowIndex && !includesTotalsRow;
+  const totalsSql = pinsTotalsRow ? `row_index = ${Number(totalsRowIndex)}, ` : '';
+  return `${totalsSql}${getSortKeySql(column)} ${sort.isDescending ? 'DESC' : 'ASC'} NULLS LAST, row_index`;
 }
 
 /** Returns `{ sql, parameters }`, the FROM and WHERE clauses that select the rows of `view`. */
 export function buildViewSql(dataset, { filter, excludedRowIndex = null }) {
   const predicate = buildFilterSql(dataset.columns, filter);
+  const exclusionSql = excludedRowIndex === null ? '' : ` AND row_index <> ${Number(excludedRowIndex)}`;
   return {
-    sql: `FROM dataset_rows WHERE dataset_id = ? AND row_index IS NOT CAST(? AS INTEGER) AND (${predicate.sql})`,
-    parameters: [dataset.id, excludedRowIndex, ...predicate.parameters],
+    sql: `FROM dataset_rows WHERE dataset_id = ?${exclusionSql} AND ${predicate.sql}`,
+    parameters: [dataset.id, ...predicate.parameters],
   };
 }
 
 // One JSON array crosses the native bridge far faster than one record per row.
-async function readViewArray(executor, dataset, view, expression) {
-  const { sql, parameters } = buildViewSql(dataset, view);
-  const orderSql = view.sort ? ` ORDER BY ${buildOrderSql(dataset, view.sort)}` : '';
-  // Without a sort, the primary key already yields the rows in index order.
+async function readJsonArray(executor, argumentSql, { sql, parameters }) {
   const record = await executor.readFirst(
-    `SELECT json_group_array(${expression}${orderSql}) AS json ${sql}`,
+    `SELECT json_group_array(${argumentSql}) AS json ${sql}`,
     parameters,
   );
   return JSON.parse(record.json);
 }
 
 export function listViewRowIndexes(executor, dataset, view) {
-  return readViewArray(executor, dataset, view, 'row_index');
+  // Without a sort, the primary key already yields the rows in index order.
+  const orderSql = view.sort ? ` ORDER BY ${buildOrderSql(dataset, view)}` : '';
+  return readJsonArray(executor, `row_index${orderSql}`, buildViewSql(dataset, view));
 }
 
-/** Returns the parsed value of `column` for each row of `view`, with null where there is none. */
-export function listViewValues(executor, dataset, view, column) {
-  return readViewArray(executor, dataset, view, getValueJsonSql(column));
+function readSlice(executor, dataset, view, expression, { start, end }) {
+  const { sql, parameters } = buildViewSql(dataset, view);
+  return readJsonArray(executor, expression, {
+    sql: `${sql} AND row_index >= CAST(? AS INTEGER) AND row_index < CAST(? AS INTEGER)`,
+    parameters: [...parameters, start, end],
+  });
 }
 
-/** Returns the trimmed text of `column` for each row of `view`. */
-export function listViewCells(executor, dataset, view, column) {
-  return readViewArray(executor, dataset, view, `trim(coalesce(${getCellSql(column)}, ''))`);
+/**
+ * Returns the parsed value of `column`, or null, for each row of `view` with an index from
+ * `indexRange.start` up to `indexRange.end`. The values are in index order, whatever `view.sort` is.
+ */
+export function listViewValues(executor, dataset, view, column, indexRange) {
+  return readSlice(executor, dataset, view, getValueJsonSql(column), indexRange);
+}
+
+/** Like `listViewValues`, for the trimmed text of `column`. */
+export function listViewCells(executor, dataset, view, column, indexRange) {
+  return readSlice(executor, dataset, view, `trim(coalesce(${getCellSql(column)}, ''))`, indexRange);
 }

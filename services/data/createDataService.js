@@ -1,3 +1,35 @@
-export function createDataService() {
-  return {};
+import { createRowEditing } from './createRowEditing';
+import { getRowNumber, openRowSource } from './openRowSource';
+import { readRowCells } from './readRecords';
+
+/** Reads a dataset for the grid and the Row Editor, and changes its rows and columns. */
+export function createDataService(context) {
+  const { database, services } = context;
+
+  /**
+   * Returns `{ dataset, index, number, cells, previousIndex, nextIndex }`, with the row's neighbours
+   * in `view`. Without `rowIndex` it is a blank row that has not been added yet.
+   */
+  async function loadRow(datasetId, rowIndex, view = {}) {
+    const dataset = await services.datasets.getDataset(datasetId);
+    if (rowIndex === undefined) return { dataset, cells: dataset.columns.map(() => '') };
+
+    const cells = await readRowCells(database, datasetId, rowIndex);
+    const rowIndexes = await services.views.loadRowIndexes(dataset, view);
+    const position = rowIndexes.indexOf(rowIndex);
+    return {
+      dataset,
+      index: rowIndex,
+      number: getRowNumber(await services.views.loadRowIndexes(dataset, {}), rowIndex),
+      cells,
+      previousIndex: rowIndexes[position - 1],
+      nextIndex: position === -1 ? undefined : rowIndexes[position + 1],
+    };
+  }
+
+  return {
+    ...createRowEditing(context),
+    loadRow,
+    openRowSource: (dataset, view, options) => openRowSource(services.views, dataset, view, options),
+  };
 }
