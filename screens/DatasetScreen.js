@@ -1,27 +1,65 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import Button from '../components/Button';
-import ChartSuggestions from '../components/charts/ChartSuggestions';
-import PreviewTable from '../components/PreviewTable';
+import DatasetActionsMenu from '../components/dataset/DatasetActionsMenu';
+import DatasetFooter from '../components/dataset/DatasetFooter';
+import GoToRowDialog from '../components/dataset/GoToRowDialog';
+import GridToolbar from '../components/dataset/GridToolbar';
+import EmptyState from '../components/EmptyState';
+import DataGrid from '../components/grid/DataGrid';
+import IconButton from '../components/IconButton';
 import QueryView from '../components/QueryView';
 import Screen from '../components/Screen';
-import ScrollContent from '../components/ScrollContent';
-import { useServices } from '../hooks/contexts';
-import { useQuery } from '../hooks/useQuery';
+import { useRowSource } from '../hooks/useRowSource';
 import { formatCount } from '../utils/formatNumber';
-
-const PAGE_ROW_COUNT = 50;
 
 const DatasetScreen = ({ navigation, route }) => {
   const { datasetId } = route.params;
-  const { datasets, views } = useServices();
-  const loadFirstPage = useCallback(async () => {
-    const dataset = await datasets.getDataset(datasetId);
-    const rowIndexes = await views.loadRowIndexes(dataset, {});
-    return { dataset, rows: await views.loadRows(dataset, rowIndexes.slice(0, PAGE_ROW_COUNT)) };
-  }, [datasets, views, datasetId]);
-  const query = useQuery(loadFirstPage, ['datasets']);
+  const [view, setView] = useState({});
+  const [jump, setJump] = useState(null);
+  const [overlay, setOverlay] = useState(null);
+  const query = useRowSource(datasetId, view);
   const dataset = query.data?.dataset;
+
+  const handlePressRow = useCallback(
+    (rowIndex) => navigation.navigate('RowEditor', { datasetId, rowIndex, view }),
+    [navigation, datasetId, view],
+  );
+  const handlePressColumn = useCallback((columnId) => setOverlay({ name: 'column', columnId }), []);
+  const closeOverlay = () => setOverlay(null);
+
+  function handleSort(sort) {
+    setJump(null);
+    setView({ sort });
+  }
+
+  const renderRows = (source) =>
+    source.rowCount === 0 ? (
+      <EmptyState
+        icon="grid-outline"
+        title="No rows"
+        message="Add a row, or update this dataset from a file."
+      >
+        <Button label="Add row" icon="add" onPress={() => handlePressRow()} />
+      </EmptyState>
+    ) : (
+      <>
+        <GridToolbar
+          dataset={dataset}
+          sort={view.sort}
+          isSorting={source.view !== view}
+          onClearSort={() => handleSort()}
+          onGoToRow={() => setOverlay({ name: 'goToRow' })}
+        />
+        <DataGrid
+          source={source}
+          jump={jump}
+          headerHint="Shows statistics, sorting and settings"
+          onPressRow={handlePressRow}
+          onPressColumn={handlePressColumn}
+        />
+      </>
+    );
 
   return (
     <Screen
@@ -30,16 +68,29 @@ const DatasetScreen = ({ navigation, route }) => {
         dataset &&
         `${formatCount(dataset.rowCount, 'row')} · ${formatCount(dataset.columns.length, 'column')}`
       }
-      footer={<Button label="Chart" onPress={() => navigation.navigate('ChartBuilder', { datasetId })} />}
+      actions={
+        dataset && (
+          <IconButton
+            icon="ellipsis-vertical"
+            size={22}
+            label="More actions"
+            onPress={() => setOverlay({ name: 'menu' })}
+          />
+        )
+      }
+      footer={dataset && <DatasetFooter datasetId={datasetId} sort={view.sort} />}
     >
-      <QueryView query={query}>
-        {({ rows }) => (
-          <ScrollContent>
-            <ChartSuggestions dataset={dataset} />
-            <PreviewTable columns={dataset.columns} rows={rows.map(({ cells }) => cells)} />
-          </ScrollContent>
-        )}
+      <QueryView query={query} loadingMessage="Opening the dataset…">
+        {renderRows}
       </QueryView>
+      {dataset && overlay?.name === 'menu' && <DatasetActionsMenu dataset={dataset} onClose={closeOverlay} />}
+      {dataset && overlay?.name === 'goToRow' && (
+        <GoToRowDialog
+          rowCount={dataset.rowCount}
+          onSubmit={(rowNumber) => setJump({ rowNumber })}
+          onClose={closeOverlay}
+        />
+      )}
     </Screen>
   );
 };
