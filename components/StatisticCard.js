@@ -7,13 +7,19 @@ import Icon from './Icon';
 // Longer values take a smaller size, so that they fit half of a 320-pt screen.
 const MAX_LARGE_VALUE_LENGTH = 8;
 
-const StatisticCard = ({ icon, label, value, valueColor = 'text' }) => {
+const StatisticCard = ({ icon, label, value, detail, valueColor = 'text' }) => {
   const styles = useStyles();
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.card}>
+    <View
+      accessible
+      aria-label={[`${label}: ${value}`, detail].filter(Boolean).join(', ')}
+      style={styles.card}
+    >
       <AppText
         variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'subtitle' : 'statistic'}
         color={valueColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.value}
       >
         {value}
@@ -24,6 +30,11 @@ const StatisticCard = ({ icon, label, value, valueColor = 'text' }) => {
           {label}
         </AppText>
       </View>
+      {detail ? (
+        <AppText variant="caption" color="secondaryTextOnTint">
+          {detail}
+        </AppText>
+      ) : null}
     </View>
   );
 };
