@@ -1,1 +1,8 @@
-export const MAP_RENDERERS = {};
+import MapChart from './MapChart';
+import { countNotePages } from './notePages';
+
+export const MAP_RENDERERS = {
+  weather: { Renderer: MapChart },
+  route: { Renderer: MapChart },
+  note: { Renderer: MapChart, countExportPages: countNotePages },
+};
