@@ -1,6 +1,9 @@
 import { LOTTERY_PRESETS } from '../../data/lotteryPresets';
 
 export const MAX_BALL_NUMBER = 150;
+export const MAX_MAIN_PICK = 30;
+export const MAX_BONUS_PICK = 5;
+export const MAX_DIGIT = 9;
 
 const createPool = (min, max, pick, offset) => ({ min, max, pick, offset, size: max - min + 1 });
 
@@ -44,4 +47,8 @@ export function isSameGame(game, otherGame) {
 
 export function findPreset(game) {
   return LOTTERY_PRESETS.find((preset) => isSameGame(preset.game, game));
+}
+
+export function getGameName(game) {
+  return findPreset(game)?.name ?? 'Custom lottery';
 }

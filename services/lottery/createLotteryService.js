@@ -1,3 +1,6 @@
-export function createLotteryService() {
-  return {};
+import { createAnalysisService } from './createAnalysisService';
+import { createSimulationService } from './createSimulationService';
+
+export function createLotteryService(context) {
+  return { ...createAnalysisService(context), ...createSimulationService(context) };
 }

@@ -1,1 +1,3 @@
-export const lotteryMessages = {};
+export const lotteryMessages = {
+  SIMULATION_RUN_NOT_FOUND: () => 'This run has been deleted.',
+};

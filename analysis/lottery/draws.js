@@ -1,0 +1,77 @@
+import { DAY_MS } from '../../utils/formatDate';
+import { forEachRange } from '../../utils/forEachRange';
+import { createDrawGenerator } from './createDrawGenerator';
+import { createRowReader } from './createRowReader';
+import { getBallCount } from './game';
+
+// `draws` is `{ count, ballCount, numbers, dates, rowIndexes }`, newest first. `numbers` holds
+// `ballCount` bytes per draw. Simulated draws have no `dates` and no `rowIndexes`.
+
+/** A range selects rows by date, both days included, or leaves out a number of the oldest rows. */
+export const FULL_RANGE = { startDate: null, endDate: null, skippedRowCount: 0 };
+
+export function getDraw({ numbers, ballCount }, drawIndex) {
+  return Array.from(numbers.subarray(drawIndex * ballCount, (drawIndex + 1) * ballCount));
+}
+
+function storeDraw({ numbers, ballCount }, drawIndex, draw) {
+  const offset = drawIndex * ballCount;
+  for (let index = 0; index < ballCount; index += 1) numbers[offset + index] = draw[index];
+}
+
+function allocateDraws(game, capacity) {
+  const ballCount = getBallCount(game);
+  return { count: 0, ballCount, numbers: new Uint8Array(capacity * ballCount) };
+}
+
+export async function simulateDraws({ game, drawCount, seed }, options) {
+  const generateDraw = createDrawGenerator(game, seed);
+  const draws = { ...allocateDraws(game, drawCount), count: drawCount };
+  function generateRange(startIndex, endIndex) {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      storeDraw(draws, drawCount - 1 - index, generateDraw());
+    }
+  }
+  await forEachRange(drawCount, generateRange, options);
+  return draws;
+}
+
+function isInRange(date, { startDate, endDate }) {
+  if (date === null) return startDate === null && endDate === null;
+  return (startDate === null || date >= startDate) && (endDate === null || date < endDate + DAY_MS);
+}
+
+/**
+ * Splits the rows of `range` into `{ draws, invalidRows }`. `table` is
+ * `{ rowIndexes, dates, isNewestFirst, numberFields, bonusFields }`, sorted by date in the direction
+ * of `isNewestFirst`. Its rows without a date come last, and count as the oldest.
+ */
+export async function collectDraws(table, game, range, options) {
+  const { rowIndexes, dates, isNewestFirst } = table;
+  const rowCount = Math.max(0, rowIndexes.length - range.skippedRowCount);
+  const firstUndatedPosition = dates?.indexOf(null) ?? -1;
+  const datedRowCount = firstUndatedPosition < 0 ? rowIndexes.length : firstUndatedPosition;
+  const readRow = createRowReader(table, game);
+  const draws = { ...allocateDraws(game, rowCount), dates: [], rowIndexes: [] };
+  const invalidRows = [];
+
+  function collectRange(startIndex, endIndex) {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const position = isNewestFirst || index >= datedRowCount ? index : datedRowCount - 1 - index;
+      const date = dates ? dates[position] : null;
+      if (!isInRange(date, range)) continue;
+      const row = readRow(position);
+      if (Array.isArray(row)) {
+        storeDraw(draws, draws.count, row);
+        draws.dates.push(date);
+        draws.rowIndexes.push(rowIndexes[position]);
+        draws.count += 1;
+      } else {
+        invalidRows.push({ rowIndex: rowIndexes[position], date, problem: row });
+      }
+    }
+  }
+
+  await forEachRange(rowCount, collectRange, options);
+  return { draws, invalidRows };
+}
