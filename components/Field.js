@@ -4,14 +4,16 @@ import { createThemedStyles, selectStyles } from '../theme';
 import AppText from './AppText';
 
 /** The frame of a form field: the label above a bordered box, and the error or hint below. */
-const Field = ({ label, hint, error, isFocused, children }) => {
+const Field = ({ label, hint, error, isInvalid, isFocused, children }) => {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <AppText variant="label" numberOfLines={2}>
         {label}
       </AppText>
-      <View style={selectStyles(styles, 'box', { focused: isFocused, invalid: error })}>{children}</View>
+      <View style={selectStyles(styles, 'box', { focused: isFocused, invalid: error || isInvalid })}>
+        {children}
+      </View>
       {error ? (
         <AppText variant="caption" color="errorText" role="alert">
           {error}

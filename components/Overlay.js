@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-na
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useSnackbar } from '../hooks/contexts';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { createThemedStyles } from '../theme';
 import { OverlayContext } from './OverlayHost';
@@ -15,6 +16,7 @@ import { OverlayContext } from './OverlayHost';
 const Overlay = ({ justifyContent, onClose, children }) => {
   const styles = useStyles();
   const id = useId();
+  const showSnackbar = useSnackbar();
   const setOverlay = useContext(OverlayContext);
   const navigation = useContext(NavigationContext);
   const isFocused = useIsScreenFocused();
@@ -33,8 +35,9 @@ const Overlay = ({ justifyContent, onClose, children }) => {
   useLayoutEffect(() => setOverlay(id, isFocused ? element : null));
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    showSnackbar(null);
     return () => setOverlay(id, null);
-  }, [id, setOverlay]);
+  }, [id, setOverlay, showSnackbar]);
 
   const handleBackPress = useEffectEvent(() => {
     onClose?.();

@@ -5,7 +5,7 @@ import { createThemedStyles, useTheme } from '../theme';
 import Field from './Field';
 
 /** `trailing` is an element inside the box, such as an `IconButton`. Other props go to `TextInput`. */
-const TextField = ({ label, hint, error, trailing, onBlur, ...inputProps }) => {
+const TextField = ({ label, hint, error, isInvalid, trailing, onBlur, ...inputProps }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -16,7 +16,7 @@ const TextField = ({ label, hint, error, trailing, onBlur, ...inputProps }) => {
   }
 
   return (
-    <Field label={label} hint={hint} error={error} isFocused={isFocused}>
+    <Field label={label} hint={hint} error={error} isInvalid={isInvalid} isFocused={isFocused}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondaryText}

@@ -7,5 +7,5 @@ export const SnackbarContext = createContext(null);
 export const useAdapters = () => useContext(AdaptersContext);
 export const useServices = () => useContext(ServicesContext);
 
-/** Returns `showSnackbar({ message, actionLabel, onAction })`. */
+/** Returns `showSnackbar({ message, actionLabel, onAction })`. Passing null hides the current one. */
 export const useSnackbar = () => useContext(SnackbarContext);

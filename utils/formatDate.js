@@ -33,9 +33,14 @@ export function formatDate(epochMs) {
   return `${formatDay(epochMs)}, ${time.replace(/:00$/, '')}`;
 }
 
-function toLocalDateValue(isoTimestamp) {
-  const date = new Date(isoTimestamp);
+function toLocalDateValue(timestamp) {
+  const date = new Date(timestamp);
   return date.getTime() - date.getTimezoneOffset() * 60_000;
+}
+
+/** Returns the current day in the device's zone, as a date value. */
+export function getLocalToday() {
+  return Math.floor(toLocalDateValue(Date.now()) / DAY_MS) * DAY_MS;
 }
 
 /** Formats the day of a record's timestamp, such as `updatedAt`, in the device's zone. */

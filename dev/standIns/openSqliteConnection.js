@@ -6,6 +6,8 @@ import Sqlite from 'better-sqlite3';
  */
 export function openSqliteConnection(filePath = ':memory:') {
   const sqlite = new Sqlite(filePath);
+  // expo-sqlite is built to keep sorts and statement journals in memory.
+  sqlite.pragma('temp_store = MEMORY');
 
   // Errors of the native module belong to another realm under Jest, where `rejects` would miss them.
   const toAsyncMethod =
