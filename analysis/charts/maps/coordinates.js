@@ -1,8 +1,8 @@
-import { yieldToEventLoop } from '../../../utils/cancellation';
+import { yieldIfDue } from '../../../utils/yieldIfDue';
 import { describeSkippedRows } from '../notices';
 import { projectLatitude, projectLongitude } from './mercator';
 
-const BATCH_SIZE = 20_000;
+const BATCH_SIZE = 5000;
 
 export const COORDINATE_ROLES = [
   { key: 'latColumnId', label: 'Latitude', accepts: ['lat', 'number'] },
@@ -27,11 +27,11 @@ export function mapCoordinateColumns(profile) {
   return { latColumnId: latitudeColumn?.id, lonColumnId: longitudeColumn?.id };
 }
 
-/** Calls `processRange(startIndex, endIndex)` over `count` items, yielding after each full batch. */
+/** Calls `processRange(startIndex, endIndex)` over `count` items, and yields between batches. */
 export async function processInBatches(count, signal, processRange) {
   for (let startIndex = 0; startIndex < count; startIndex += BATCH_SIZE) {
     processRange(startIndex, Math.min(count, startIndex + BATCH_SIZE));
-    if (count >= BATCH_SIZE) await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
 }
 
