@@ -262,10 +262,11 @@ describe('the grid takes over', () => {
 
 describe('the grid', () => {
   async function performGesture(testId, endValues) {
+    const startValues = testId === 'map-pan' ? { translationX: 0, translationY: 0 } : { scale: 1 };
     act(() =>
       fireGestureHandler(getByGestureTestId(testId), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE },
+        { state: State.BEGAN, ...startValues },
+        { state: State.ACTIVE, ...startValues },
         { state: State.ACTIVE, ...endValues },
         { state: State.END, ...endValues },
       ]),
