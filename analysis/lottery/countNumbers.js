@@ -65,3 +65,9 @@ export function sortByGap(entries) {
   const getGap = ({ gap }) => gap ?? Number.MAX_SAFE_INTEGER;
   return [...entries].sort((first, second) => getGap(second) - getGap(first));
 }
+
+/** The mean count of draws between two that hold a given number. */
+export function getExpectedGap({ pick, size }, allowsRepeats) {
+  const probability = allowsRepeats ? 1 - (1 - 1 / size) ** pick : pick / size;
+  return 1 / probability - 1;
+}

@@ -47,3 +47,11 @@ export function describeRowProblem({ reason, isBonus, number, min, max, count, e
   const subject = `${isBonus ? 'Bonus ' : ''}${number}`;
   return reason === 'repeat' ? `${subject} is drawn twice` : `${subject} is not in the pool ${min}–${max}`;
 }
+
+/** Gives "11, 13, 28, 51, 58 + 1". */
+export function describeDraw({ mainPick }, draw) {
+  return [draw.slice(0, mainPick), draw.slice(mainPick)]
+    .filter((numbers) => numbers.length > 0)
+    .map((numbers) => numbers.join(', '))
+    .join(' + ');
+}

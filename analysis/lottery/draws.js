@@ -1,14 +1,11 @@
-import { DAY_MS } from '../../utils/formatDate';
 import { forEachRange } from '../../utils/forEachRange';
 import { createDrawGenerator } from './createDrawGenerator';
 import { createRowReader } from './createRowReader';
 import { getBallCount } from './game';
+import { isInRange } from './ranges';
 
 // `draws` is `{ count, ballCount, numbers, dates, rowIndexes }`, newest first. `numbers` holds
 // `ballCount` bytes per draw. Simulated draws have no `dates` and no `rowIndexes`.
-
-/** A range selects rows by date, both days included, or leaves out a number of the oldest rows. */
-export const FULL_RANGE = { startDate: null, endDate: null, skippedRowCount: 0 };
 
 export function getDraw({ numbers, ballCount }, drawIndex) {
   return Array.from(numbers.subarray(drawIndex * ballCount, (drawIndex + 1) * ballCount));
@@ -34,11 +31,6 @@ export async function simulateDraws({ game, drawCount, seed }, options) {
   }
   await forEachRange(drawCount, generateRange, options);
   return draws;
-}
-
-function isInRange(date, { startDate, endDate }) {
-  if (date === null) return startDate === null && endDate === null;
-  return (startDate === null || date >= startDate) && (endDate === null || date < endDate + DAY_MS);
 }
 
 /**

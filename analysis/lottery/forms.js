@@ -1,6 +1,7 @@
 import { DEFAULT_GAME } from '../../data/lotteryPresets';
 import { formatInteger } from '../../utils/formatNumber';
-import { MAX_BALL_NUMBER, MAX_BONUS_PICK, MAX_MAIN_PICK } from './game';
+import { isSameGame, MAX_BALL_NUMBER, MAX_BONUS_PICK, MAX_MAIN_PICK } from './game';
+import { FULL_RANGE } from './ranges';
 
 // A form holds the text of each field. Its parser returns `errors`, the user's message by field key.
 
@@ -81,4 +82,39 @@ export function parseSimulationForm(form) {
     errors.seed = `Enter a seed of 1 to ${MAX_SEED_LENGTH} characters.`;
   }
   return { simulation: Object.keys(errors).length === 0 ? { game, drawCount, seed } : null, errors };
+}
+
+export function toSimulationForm({ game, drawCount, seed }) {
+  return { ...toGameForm(game), drawCount: String(drawCount), seed };
+}
+
+export function toConfigForm({ numberColumnIds, bonusColumnIds, dateColumnId, isNewestFirst, ...game }) {
+  return { ...toGameForm(game), numberColumnIds, bonusColumnIds, dateColumnId, isNewestFirst };
+}
+
+/** Parses a game form with the columns of a dataset into a change of `config`. Returns `{ config, errors }`. */
+export function parseConfigForm(form, config) {
+  const { game, errors } = parseGameForm(form);
+  const { numberColumnIds, dateColumnId, isNewestFirst } = form;
+  const bonusColumnIds =
+    form.bonusMode === 'none' ? [] : form.bonusColumnIds.filter((id) => !numberColumnIds.includes(id));
+  if (numberColumnIds.length === 0) errors.numberColumnIds = 'Choose the columns that hold the numbers.';
+  if (Object.keys(errors).length > 0) return { config: null, errors };
+
+  // A range means nothing in another order, and a change of pools nothing for another game.
+  const keepsOrder = dateColumnId === config.dateColumnId && isNewestFirst === config.isNewestFirst;
+  const keepsPools = keepsOrder && isSameGame(game, config);
+  const keepsRange = keepsPools || (keepsOrder && dateColumnId !== null);
+  return {
+    config: {
+      ...game,
+      numberColumnIds,
+      bonusColumnIds,
+      dateColumnId,
+      isNewestFirst,
+      range: keepsRange ? config.range : FULL_RANGE,
+      currentPoolsRange: keepsPools ? config.currentPoolsRange : null,
+    },
+    errors,
+  };
 }

@@ -2,9 +2,10 @@ import { min } from 'd3-array';
 
 import { LOTTERY_PRESETS } from '../../data/lotteryPresets';
 import { DAY_MS } from '../../utils/formatDate';
-import { collectDraws, FULL_RANGE } from './draws';
+import { collectDraws } from './draws';
 import { estimatePool } from './estimatePool';
 import { getPools, hasBonusPool, isSameGame, MAX_BALL_NUMBER } from './game';
+import { createRangeFrom, FULL_RANGE } from './ranges';
 
 // Accepts every row with the right count of numbers.
 const WIDEST_POOLS = {
@@ -54,7 +55,7 @@ function refineStartDate(game, estimatedDate) {
       isSameGame(candidate.game, game) &&
       Math.abs(candidate.startDate - estimatedDate) <= MAX_CHANGE_DATE_ERROR_MS,
   );
-  return preset?.startDate ?? Math.floor(estimatedDate / DAY_MS) * DAY_MS;
+  return preset?.startDate ?? estimatedDate;
 }
 
 /**
@@ -88,7 +89,7 @@ export async function proposePools(layout, table, { signal, onProgress } = {}) {
   const { game, drawCount } = await estimateGame(layout, draws, draws.count, { signal });
 
   const preset = table.dates && findPresetWithSmallerBonusPool(game, draws, drawCount);
-  if (preset) return { game: preset.game, currentPoolsRange: { ...FULL_RANGE, startDate: preset.startDate } };
+  if (preset) return { game: preset.game, currentPoolsRange: createRangeFrom(preset.startDate) };
 
   const position = table.rowIndexes.indexOf(draws.rowIndexes[drawCount - 1]);
   const olderRowCount = table.isNewestFirst ? table.rowIndexes.length - 1 - position : position;
@@ -98,5 +99,5 @@ export async function proposePools(layout, table, { signal, onProgress } = {}) {
   const oldestDate = draws.dates[drawCount - 1];
   // Rows without a date count as the oldest, and a date range cannot tell them apart.
   if (oldestDate === null) return { ...unchanged, game };
-  return { game, currentPoolsRange: { ...FULL_RANGE, startDate: refineStartDate(game, oldestDate) } };
+  return { game, currentPoolsRange: createRangeFrom(refineStartDate(game, oldestDate)) };
 }

@@ -1,7 +1,8 @@
 import { analyzeDraws } from '../../analysis/lottery/analyzeDraws';
-import { collectDraws, FULL_RANGE } from '../../analysis/lottery/draws';
+import { collectDraws } from '../../analysis/lottery/draws';
 import { proposeLayout } from '../../analysis/lottery/proposeLayout';
 import { proposePools } from '../../analysis/lottery/proposePools';
+import { FULL_RANGE } from '../../analysis/lottery/ranges';
 import {
   deleteDatasetLotteryConfig,
   findDatasetLotteryConfig,

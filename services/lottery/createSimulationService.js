@@ -1,6 +1,7 @@
 import { analyzeDraws } from '../../analysis/lottery/analyzeDraws';
-import { FULL_RANGE, simulateDraws } from '../../analysis/lottery/draws';
+import { simulateDraws } from '../../analysis/lottery/draws';
 import { getGameName, isSameGame } from '../../analysis/lottery/game';
+import { FULL_RANGE } from '../../analysis/lottery/ranges';
 import { buildDrawTable } from '../../analysis/lottery/resultTables';
 import { deleteLotteryConfig, insertLotteryConfig } from '../../database/lotteryConfigRepository';
 import {
@@ -15,6 +16,8 @@ import { scaleProgress } from '../../utils/forEachRange';
 // A simulation is `{ game, drawCount, seed }`. A run stores only that, since it determines the draws.
 
 const SEED_LENGTH = 8;
+
+const getRunName = ({ game, seed }) => `${getGameName(game)} simulation ${seed}`;
 
 export function createSimulationService({ database, adapters, changes, services }) {
   /** Stores `run` with its config, in place of an earlier version of it. */
@@ -55,16 +58,18 @@ export function createSimulationService({ database, adapters, changes, services 
     changes.reportChange('lottery');
   }
 
+  /** Makes the draws of a run. Returns `{ name, seed, results }`. */
   async function simulateRun(runId, options) {
     const run = await getRun(runId);
     const draws = await simulateDraws(run, scaleProgress(options, 0, 0.7));
-    return analyzeDraws(run.game, draws, scaleProgress(options, 0.7, 1));
+    const results = await analyzeDraws(run.game, draws, scaleProgress(options, 0.7, 1));
+    return { name: getRunName(run), seed: run.seed, results };
   }
 
   /** Saves the draws of `results` as a dataset that Analysis reads with the run's own pools. */
   async function saveRunAsDataset(run, results, options) {
-    const { game, seed } = run;
-    const table = await buildDrawTable(`${getGameName(game)} simulation ${seed}`, results, options);
+    const { game } = run;
+    const table = await buildDrawTable(getRunName(run), results, options);
     const datasetId = await services.datasets.createDataset({ ...table, sourceType: 'simulated' }, options);
     const { columns } = await services.datasets.getDataset(datasetId);
     const ballColumnIds = columns.slice(1).map(({ id }) => id);
