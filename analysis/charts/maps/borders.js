@@ -1,6 +1,8 @@
 import { range } from 'd3-array';
 import { geoMercator, geoPath } from 'd3-geo';
 
+import { projectLatitude, projectLongitude } from './mercator';
+
 /** The width and height of the world in the units of `getBordersPath`. */
 export const BORDERS_WORLD_SIZE = 8192;
 
@@ -9,17 +11,36 @@ const MAX_BORDERS_SCALE = 40_000;
 
 let bordersPath = null;
 
+const crossesAntimeridian = (ring) =>
+  ring.some((point, index) => index > 0 && Math.abs(point[0] - ring[index - 1][0]) > 180);
+
+const formatPoint = (point) =>
+  `${Math.round(projectLongitude(point[0]) * BORDERS_WORLD_SIZE)},${Math.round(projectLatitude(point[1]) * BORDERS_WORLD_SIZE)}`;
+
+function buildBordersPath() {
+  const { feature } = require('topojson-client');
+  const topology = require('world-atlas/countries-110m.json');
+  const projection = geoMercator()
+    .scale(BORDERS_WORLD_SIZE / (2 * Math.PI))
+    .translate([BORDERS_WORLD_SIZE / 2, BORDERS_WORLD_SIZE / 2])
+    .precision(0);
+  const buildCutPath = geoPath(projection).digits(0);
+  // The spherical clipping of d3-geo is slow, so only the few polygons that need a cut at 180° use it.
+  const buildPolygonPath = (rings) =>
+    crossesAntimeridian(rings[0])
+      ? buildCutPath({ type: 'Polygon', coordinates: rings })
+      : rings.map((ring) => `M${ring.map(formatPoint).join('L')}Z`).join('');
+  return feature(topology, topology.objects.countries)
+    .features.flatMap(({ geometry: { type, coordinates } }) =>
+      type === 'Polygon' ? [coordinates] : coordinates,
+    )
+    .map(buildPolygonPath)
+    .join('');
+}
+
 /** Returns one SVG path of every country. The outlines load, and are projected, on the first call. */
 export function getBordersPath() {
-  if (bordersPath === null) {
-    const { feature } = require('topojson-client');
-    const topology = require('world-atlas/countries-110m.json');
-    const projection = geoMercator()
-      .scale(BORDERS_WORLD_SIZE / (2 * Math.PI))
-      .translate([BORDERS_WORLD_SIZE / 2, BORDERS_WORLD_SIZE / 2])
-      .precision(0);
-    bordersPath = geoPath(projection).digits(0)(feature(topology, topology.objects.countries));
-  }
+  bordersPath ??= buildBordersPath();
   return bordersPath;
 }
 

@@ -105,7 +105,7 @@ async function buildChartModel({ config, fields, rowIndexes, datasetName, signal
 
   return {
     title,
-    subtitle: `Route of ${pointCountText}, in row order`,
+    subtitle: `Route of ${pointCountText}`,
     summary: `A route of ${distanceText} through ${pointCountText}, from ${startText} to ${finishText}.`,
     notices,
     isSampled: positions.length > MAX_CHART_POINT_COUNT,

@@ -19,8 +19,8 @@ const MIN_WORLD_TO_VIEWPORT_RATIO = 0.5;
 // Google Maps normalizes both edges of a 360° region to the same longitude.
 const MAX_LONGITUDE_DELTA = 359;
 
-// Room for the markers at the edge of the data, and for the grid's latitudes on the left.
-const MARKER_PADDING = { left: 72, right: 38, vertical: 44 };
+// Room for the markers at the edge of the data, and for the grid's labels on the left and at the top.
+const MARKER_PADDING = { left: 72, right: 38, top: 54, bottom: 38 };
 
 export function getMinScale({ width, height }) {
   return Math.min(width, height) * MIN_WORLD_TO_VIEWPORT_RATIO;
@@ -34,14 +34,16 @@ function clampScale(scale, size) {
 export function fitViewport({ minX, maxX, minY, maxY }, { width, height }, padding = MARKER_PADDING) {
   const tightScale = Math.min(
     Math.max(1, width - padding.left - padding.right) / Math.min(1, maxX - minX),
-    Math.max(1, height - 2 * padding.vertical) / (maxY - minY),
+    Math.max(1, height - padding.top - padding.bottom) / (maxY - minY),
   );
   const scale = clampScale(
     tightScale === Infinity ? SINGLE_POINT_SCALE : Math.min(tightScale, MAX_FIT_SCALE),
     { width, height },
   );
-  const shift = Math.max(0, padding.left - (width - Math.min(1, maxX - minX) * scale) / 2);
-  return { x: (minX + maxX) / 2 - shift / scale, y: (minY + maxY) / 2, scale, width, height };
+  // The data is centred unless that would put it inside the wider padding.
+  const shiftX = Math.max(0, padding.left - (width - Math.min(1, maxX - minX) * scale) / 2);
+  const shiftY = Math.max(0, padding.top - (height - (maxY - minY) * scale) / 2);
+  return panViewport({ x: (minX + maxX) / 2, y: (minY + maxY) / 2, scale, width, height }, shiftX, shiftY);
 }
 
 /** Returns the position in `viewport`, in points, of the nearest copy of the world point `{ x, y }`. */
@@ -74,7 +76,7 @@ export function revealPoint(viewport, { x, y }) {
   const { left, top } = projectToScreen(viewport, { x, y });
   const isInView =
     Math.abs(left - viewport.width / 2) <= viewport.width / 2 - MARKER_PADDING.right + 1 &&
-    Math.abs(top - viewport.height / 2) <= viewport.height / 2 - MARKER_PADDING.vertical + 1;
+    Math.abs(top - viewport.height / 2) <= viewport.height / 2 - MARKER_PADDING.bottom + 1;
   return isInView ? viewport : { ...viewport, x, y };
 }
 

@@ -152,7 +152,7 @@ async function buildChartModel({ config, fields, rowIndexes, signal }) {
   const placeCountText = formatCount(positions.length, 'place');
   return {
     title,
-    subtitle: `${column.name}, the latest reading of each place`,
+    subtitle: `${column.name} by place`,
     summary: `The latest weather in ${placeCountText}, from ${coldest.temperatureText} in ${coldest.place} to ${warmest.temperatureText} in ${warmest.place}.`,
     notices,
     readout: {

@@ -39,24 +39,25 @@ const PlatedLabel = ({ left, top, label }) => {
   );
 };
 
-/** Latitudes on the left, longitudes along the bottom and the scale bar above them, on the right. */
+/** Latitudes on the left, longitudes along the top and the scale bar at the bottom right. */
 export const GraticuleLabels = ({ graticule: { meridians, parallels }, viewport, unitSystem }) => {
   const { colors } = useTheme();
   const { width, height } = viewport;
-  const bottom = height - LABEL_HEIGHT / 2 - 2;
+  const firstRowTop = LABEL_HEIGHT / 2 + 2;
+  const lastRowTop = height - LABEL_HEIGHT / 2 - 4;
   const scaleBar = buildScaleBar(viewport, unitSystem);
   const scaleBarRight = width - 2 * INSET;
-  const scaleBarTop = bottom - LABEL_HEIGHT;
+
   const labels = [
     ...parallels
-      .filter(({ top }) => top > LABEL_HEIGHT && top < bottom - LABEL_HEIGHT)
+      .filter(({ top }) => top > firstRowTop + LABEL_HEIGHT && top < lastRowTop)
       .map(({ top, label }) => ({ left: 2, top, label })),
     ...meridians
-      .map(({ left, label }) => ({ left: left - estimateTextWidth(label) / 2 - 2, top: bottom, label }))
+      .map(({ left, label }) => ({ left: left - estimateTextWidth(label) / 2 - 2, top: firstRowTop, label }))
       .filter(({ left, label }) => left > 2 && left + estimateTextWidth(label) < width - INSET),
     {
-      left: scaleBarRight - estimateTextWidth(scaleBar.label) - 6,
-      top: scaleBarTop - LABEL_HEIGHT / 2 - 2,
+      left: scaleBarRight - scaleBar.width - estimateTextWidth(scaleBar.label) - 8,
+      top: lastRowTop,
       label: scaleBar.label,
     },
   ];
@@ -66,7 +67,7 @@ export const GraticuleLabels = ({ graticule: { meridians, parallels }, viewport,
         <PlatedLabel key={index} {...labelProps} />
       ))}
       <Path
-        d={`M${scaleBarRight},${scaleBarTop - 4}v4h${-scaleBar.width.toFixed(1)}v-4`}
+        d={`M${scaleBarRight},${lastRowTop - 2}v5h${-scaleBar.width.toFixed(1)}v-5`}
         fill="none"
         stroke={colors.secondaryTextOnTint}
         strokeWidth={1.5}

@@ -10,7 +10,7 @@ import DataLayer from './DataLayer';
 import MapFrame from './MapFrame';
 import { groupDots } from './useMapScene';
 
-const PADDING = { left: 8, right: 8, vertical: 8 };
+const PADDING = { left: 8, right: 8, top: 8, bottom: 8 };
 const CELL_OPTIONS = { cellSize: 5, margin: 0 };
 const MAX_LINE_POINT_COUNT = 2001;
 const ROUTE_STROKE_SCALE = 0.6;

@@ -18,7 +18,7 @@ const NOTICES_BY_SOURCE = {
     message: 'The map did not load. Map tiles need a connection.',
     actionLabel: 'Try again',
   },
-  unsupported: { icon: 'grid-outline', message: 'This build has no map tiles, so a grid is shown.' },
+  unsupported: { icon: 'grid-outline', message: 'This build has no map tiles.' },
   chosen: { icon: 'grid-outline', message: 'The grid works without a connection.', actionLabel: 'Show map' },
 };
 

@@ -18,7 +18,7 @@ const WHITE = '#FFFFFF';
 const NOTE_COLORS = { fill: '#7C3AED', content: WHITE };
 const CLUSTER_COLORS = { fill: '#EDE9FE', content: '#5B21B6' };
 const START_COLORS = { fill: '#047857', content: WHITE };
-const FINISH_COLORS = { fill: INK, content: WHITE };
+const FINISH_COLORS = { fill: '#374151', content: WHITE };
 const DISTANCE_COLORS = { fill: WHITE, content: '#5B21B6' };
 
 /** From the coldest fifth of the range to the warmest. */
