@@ -70,3 +70,10 @@ afterEach(() => {
   if (messages.length > 0)
     throw new Error(`console output during the test:\n${messages.slice(0, 3).join('\n')}`);
 });
+
+// @exodus/bytes takes a global Buffer to mean that TextDecoder is Node's, but here it is Expo's,
+// which knows only UTF-8. Loading it without Buffer runs the code that a phone runs.
+const NodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = NodeBuffer;
