@@ -7,12 +7,12 @@ import { readAllTables } from './databaseSnapshot';
 // These differ between two runs of one operation.
 const VOLATILE_COLUMNS = ['revision', 'created_at', 'updated_at', 'fetched_at'];
 // ROLLBACK needs no free space, so it is not a write that can fail.
-const NON_WRITING_SQL_PATTERN = /^\s*(SELECT|ROLLBACK|PRAGMA)\b/i;
+const WRITING_SQL_PATTERN = /\b(INSERT|UPDATE|DELETE|BEGIN|COMMIT)\b/;
 
 /** Returns `connection` and `fileSystem` with a call to `beforeWrite(description)` ahead of each write. */
 export function interceptWrites({ connection, fileSystem }, beforeWrite) {
   const interceptSql = (method) => async (sql, parameters) => {
-    if (!NON_WRITING_SQL_PATTERN.test(sql)) beforeWrite(sql.trim().split('\n')[0]);
+    if (WRITING_SQL_PATTERN.test(sql)) beforeWrite(sql.trim().replace(/\s+/g, ' '));
     return connection[method](sql, parameters);
   };
   const interceptCall =
