@@ -8,18 +8,21 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import Section from '../components/Section';
 import { useAdapters, useServices } from '../hooks/contexts';
-import { useFileSharing } from '../hooks/useFileSharing';
 import { useQuery } from '../hooks/useQuery';
 import { useTask } from '../hooks/useTask';
 import { formatLocalDateTime } from '../utils/formatDate';
 
 const OVERVIEW_TOPICS = ['datasets', 'charts', 'lottery', 'exports', 'backups'];
 
+function describeLastSave(lastSavedAt, isEmpty) {
+  if (lastSavedAt) return `Last saved ${formatLocalDateTime(lastSavedAt)}`;
+  return isEmpty ? 'Nothing to save yet. Import a file, or open a database.' : 'Not saved yet';
+}
+
 const DatabasesScreen = ({ navigation }) => {
   const { filePicker } = useAdapters();
   const query = useQuery(useServices().backups.getOverview, OVERVIEW_TOPICS);
   const pickTask = useTask();
-  const sharing = useFileSharing();
 
   const handleOpen = () =>
     pickTask.run(async () => {
@@ -27,37 +30,32 @@ const DatabasesScreen = ({ navigation }) => {
       if (file) navigation.navigate('OpenDatabase', { file, isPicked: true });
     });
 
-  const renderFile = (file) => <DatabaseFileCard key={file.uri} file={file} sharing={sharing} />;
+  const renderFile = (file) => <DatabaseFileCard key={file.uri} file={file} />;
 
   function renderOverview({ lastSavedAt, isEmpty, files, ...counts }) {
     const savedFiles = files.filter((file) => !file.isRestorePoint);
     const restorePoints = files.filter((file) => file.isRestorePoint);
     return (
       <ScrollContent>
-        <Section
-          title="On this device"
-          description={lastSavedAt ? `Last saved ${formatLocalDateTime(lastSavedAt)}` : 'Not saved yet'}
-        >
+        <Section title="On this device" description={describeLastSave(lastSavedAt, isEmpty)}>
           <ContentStatistics {...counts} byteCount={isEmpty ? 0 : counts.byteCount} />
         </Section>
         <CardGrid>
           <ActionCard
             icon="save"
             title="Save database"
-            description={
-              isEmpty ? 'Nothing to save yet. Import a file first.' : 'Every dataset and chart in one file'
-            }
+            description="Every dataset and chart in one file"
             disabled={isEmpty}
             onPress={() => navigation.navigate('SaveDatabase', {})}
           />
           <ActionCard
             icon="folder-open"
             title="Open database"
-            description="Merge a saved file, or replace with it"
+            description="Restore or merge a saved file"
             onPress={handleOpen}
           />
         </CardGrid>
-        <ErrorBanner error={pickTask.error ?? sharing.error} />
+        <ErrorBanner error={pickTask.error} />
         <Section
           title="Saved files"
           description={

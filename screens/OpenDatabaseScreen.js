@@ -89,7 +89,7 @@ const OpenDatabaseScreen = ({ navigation, route }) => {
       <EmptyState
         icon="shield-checkmark-outline"
         title="Checking the file"
-        message="Nothing changes until you choose how to open it."
+        message="You choose how to open it next."
       />,
       <ProgressPanel label="Checking…" progress={task.progress} onCancel={handleBack} />,
     );

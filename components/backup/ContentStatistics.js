@@ -2,7 +2,6 @@ import { formatByteCount, formatInteger } from '../../utils/formatNumber';
 import CardGrid from '../CardGrid';
 import StatisticCard from '../StatisticCard';
 
-/** The figures of the device's database, or of a database file. */
 const ContentStatistics = ({ datasetCount, rowCount, chartCount, byteCount }) => (
   <CardGrid>
     <StatisticCard icon="documents-outline" label="Datasets" value={formatInteger(datasetCount)} />

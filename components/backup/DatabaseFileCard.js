@@ -2,17 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices, useSnackbar } from '../../hooks/contexts';
+import { useFileSharing } from '../../hooks/useFileSharing';
 import { formatLocalDateTime } from '../../utils/formatDate';
 import ActionSheet from '../ActionSheet';
 import ConfirmDialog from '../ConfirmDialog';
+import ErrorBanner from '../ErrorBanner';
 import ListCard from '../ListCard';
 import { describeFileContents } from './describeContents';
 
-/** A saved file or a restore point with its menu. `sharing` is the result of `useFileSharing`. */
-const DatabaseFileCard = ({ file, sharing }) => {
+/** A saved file or a restore point with its menu. */
+const DatabaseFileCard = ({ file }) => {
   const { backups } = useServices();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+  const sharing = useFileSharing();
   const [step, setStep] = useState(null);
   const title = file.name.replace(/\.json$/, '');
 
@@ -47,6 +50,7 @@ const DatabaseFileCard = ({ file, sharing }) => {
         onPress={handleOpen}
         onOpenMenu={() => setStep('menu')}
       />
+      <ErrorBanner error={sharing.error} />
       {step === 'menu' && <ActionSheet title={title} actions={actions} onClose={handleClose} />}
       {step === 'delete' && (
         <ConfirmDialog

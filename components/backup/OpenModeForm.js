@@ -5,11 +5,14 @@ import { useServices } from '../../hooks/contexts';
 import { useQuery } from '../../hooks/useQuery';
 import { spacing } from '../../theme/tokens';
 import { formatLocalDateTime } from '../../utils/formatDate';
+import { formatByteCount, formatCount } from '../../utils/formatNumber';
+import AppText from '../AppText';
+import Card from '../Card';
 import ErrorBanner from '../ErrorBanner';
+import IconBadge from '../IconBadge';
 import OptionCard from '../OptionCard';
 import ScrollContent from '../ScrollContent';
 import Section from '../Section';
-import ContentStatistics from './ContentStatistics';
 import { describeMerge, describeReplace } from './describeOpenModes';
 import FileDatasetList from './FileDatasetList';
 
@@ -24,14 +27,20 @@ const OpenModeForm = ({ inspection, mode, onChangeMode }) => {
 
   return (
     <ScrollContent>
-      <Section title="In this file" description={`Saved ${formatLocalDateTime(savedAt)}`}>
-        <ContentStatistics
-          datasetCount={recordCounts.datasets}
-          rowCount={recordCounts.dataset_rows}
-          chartCount={recordCounts.charts}
-          byteCount={byteCount}
-        />
-      </Section>
+      <Card style={styles.summary}>
+        <IconBadge icon="archive-outline" />
+        <View style={styles.summaryTexts}>
+          <AppText variant="subtitle">
+            {formatCount(recordCounts.datasets, 'dataset')} · {formatCount(recordCounts.charts, 'chart')}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatCount(recordCounts.dataset_rows, 'row')} · {formatByteCount(byteCount)}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            Saved {formatLocalDateTime(savedAt)}
+          </AppText>
+        </View>
+      </Card>
       <Section title="How to open it">
         <View role="radiogroup" aria-label="How to open it" style={styles.options}>
           <OptionCard
@@ -52,7 +61,7 @@ const OpenModeForm = ({ inspection, mode, onChangeMode }) => {
       </Section>
       {datasets.length > 0 && (
         <Section
-          title="Datasets"
+          title="Datasets in the file"
           description={preview.isLoading ? 'Comparing with this device…' : 'Compared with this device'}
         >
           <ErrorBanner error={preview.error} onRetry={preview.reload} />
@@ -64,6 +73,8 @@ const OpenModeForm = ({ inspection, mode, onChangeMode }) => {
 };
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  summaryTexts: { flex: 1, gap: 2 },
   options: { gap: spacing.md },
 });
 

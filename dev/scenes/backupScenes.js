@@ -21,6 +21,8 @@ async function importFiles(app, ...files) {
   }
 }
 
+const waitForSnackbarToClose = (app, message) => app.page.getByText(message).waitFor({ state: 'detached' });
+
 // In the preview, sharing downloads the file.
 async function shareSavedFile(app) {
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.press('Share')]);
@@ -52,7 +54,7 @@ async function capturePausedWork(app, capture, stateName, startWork) {
 
 export async function captureDatabases(app, capture) {
   await app.press('Databases', 'tab');
-  await app.waitForText('Not saved yet');
+  await app.waitForText('Nothing to save yet');
   await capture('databases-empty');
 
   await app.press('Files', 'tab');
@@ -81,6 +83,7 @@ export async function captureDatabases(app, capture) {
   await app.press('Databases', 'tab');
   await app.pickFiles('Open database', file);
   await app.waitForText('Compared with this device');
+  await waitForSnackbarToClose(app, 'Deleted “Index fund”');
   await capture('databases-open-merge');
   await app.press('Replace', 'radio');
   await app.page.getByText('Already here').scrollIntoViewIfNeeded();
@@ -90,6 +93,7 @@ export async function captureDatabases(app, capture) {
   await app.waitForText('Restore points');
   await app.getControl(/^Actions for Restore point/).scrollIntoViewIfNeeded();
   await capture('databases-restored');
+  await waitForSnackbarToClose(app, 'Database restored');
   await app.press(/^Actions for Restore point/);
   await capture('databases-file-menu');
   await app.press('Delete');

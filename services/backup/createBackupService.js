@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { countSavedRecords, getDatabaseByteCount } from '../../database/backupRepository';
 import { ROOT_TABLES } from '../../database/backupTables';
 import { deleteUnusedFilters } from '../../database/filterRepository';
-import { formatLocalDateTime } from '../../utils/formatDate';
+import { formatLocalDay } from '../../utils/formatDate';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { applyMergePlan } from './applyMergePlan';
 import { createBackupStore } from './createBackupStore';
@@ -15,7 +15,7 @@ import { createHeader, writeBackup } from './writeBackup';
 
 const LAST_SAVED_AT_KEY = 'databaseSavedAt';
 
-const createDatedName = (label, { savedAt }) => `${label} ${formatLocalDateTime(savedAt).replace(':', '.')}`;
+const createDatedName = (label, { savedAt }) => `${label} ${formatLocalDay(savedAt)}`;
 
 /** Saves the database as a file and opens such files. docs/database-files.md describes both. */
 export function createBackupService({ database, adapters, changes, services }) {
