@@ -95,7 +95,8 @@ function formatHeaderCell({ name, width, isNumeric }) {
   );
 }
 
-function* generateTable({ columns, rowCount, getCells }, page) {
+function* generateTable(table, page, readCells) {
+  const { columns, rowCount } = table;
   const grid = columns.map(({ width }) => `<w:gridCol w:w="${toTwips(width)}"/>`).join('');
   const cellStarts = columns.map(
     ({ isNumeric }) => `<w:tc><w:p>${isNumeric ? `<w:pPr>${RIGHT_ALIGNMENT}</w:pPr>` : ''}`,
@@ -104,19 +105,19 @@ function* generateTable({ columns, rowCount, getCells }, page) {
   yield `<w:tbl><w:tblPr><w:tblStyle w:val="DataTable"/><w:tblW w:w="${toTwips(page.contentWidth)}" w:type="dxa"/><w:tblLayout w:type="fixed"/><w:tblLook w:val="0420"/></w:tblPr>`;
   yield `<w:tblGrid>${grid}</w:tblGrid><w:tr><w:trPr><w:tblHeader/></w:trPr>${columns.map(formatHeaderCell).join('')}</w:tr>`;
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    yield `<w:tr>${getCells(rowIndex).map(formatCell).join('')}</w:tr>`;
+    yield `<w:tr>${readCells(table, rowIndex).map(formatCell).join('')}</w:tr>`;
   }
   // Word joins adjacent tables, and requires a paragraph after the last.
   yield '</w:tbl><w:p/>';
 }
 
 /** Yields the XML of the document's body. Its nth image refers to the relationship `image${n}`. */
-export function* generateBody({ page, blocks }) {
+export function* generateBody({ page, blocks }, readCells) {
   let imageCount = 0;
   yield `${XML_DECLARATION}<w:document ${NAMESPACES}><w:body>`;
   for (const block of blocks) {
     if (block.type === 'table') {
-      yield* generateTable(block, page);
+      yield* generateTable(block, page, readCells);
     } else if (block.type === 'image') {
       imageCount += 1;
       yield formatImage(block, imageCount);

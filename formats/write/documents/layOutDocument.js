@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { PAGE_MARGIN, PAPER_SIZES, TABLE_METRICS } from './documentStyle';
 import { groupColumns, measureColumns, sumMinWidths } from './layOutTable';
 
@@ -10,6 +12,7 @@ import { groupColumns, measureColumns, sumMinWidths } from './layOutTable';
 
 // Leaves room for the footer, and for a title or a heading above the image.
 const RESERVED_IMAGE_PAGE_HEIGHT = 60;
+const PROGRESS_STEP_ROW_COUNT = 100;
 
 function fitImage(image, page) {
   const maxHeight = page.height - 2 * PAGE_MARGIN - RESERVED_IMAGE_PAGE_HEIGHT;
@@ -42,4 +45,15 @@ export function layOutDocument({ title, blocks, paper = 'a4', isLandscape: reque
   }
 
   return { title, page, blocks: blocks.flatMap(layOutBlock) };
+}
+
+/** Returns `readCells(table, rowIndex)`, which also reports the share of the layout's rows read so far. */
+export function createCellReader({ blocks }, onProgress) {
+  const rowCount = sum(blocks, (block) => block.rowCount);
+  let readRowCount = 0;
+  return function readCells(table, rowIndex) {
+    readRowCount += 1;
+    if (readRowCount % PROGRESS_STEP_ROW_COUNT === 0) onProgress?.(readRowCount / rowCount);
+    return table.getCells(rowIndex);
+  };
 }

@@ -3,9 +3,10 @@ import { BOLD_WIDTH_FACTOR, wrapText } from './wrapText';
 const countLines = (wrappedCells) => wrappedCells.reduce((count, lines) => Math.max(count, lines.length), 1);
 
 /**
- * Yields one `{ columns, header, rows, height }` for each page that `group` takes. The header and
+ * Yields one `{ columns, header, rows, height, start, end }` for each page that `group` takes. The header and
  * each row hold one array of lines per column. The first page has `firstHeight` points left and has
- * no rows if none fits. A row that is higher than a page continues on the next.
+ * no rows if none fits. A row that is higher than a page continues on the next. `start` and `end`
+ * are the positions of the page's rows in the group.
  */
 export function* paginateTable(
   group,
@@ -18,13 +19,14 @@ export function* paginateTable(
   const measureRow = (row) => countLines(row) * lineHeight + 2 * paddingY;
   const header = columns.map(({ name }, index) => wrapText(name, maxWidths[index] / BOLD_WIDTH_FACTOR));
   const headerHeight = measureRow(header);
-  const createPage = () => ({ columns, header, rows: [], height: headerHeight });
+  const createPage = (start) => ({ columns, header, rows: [], height: headerHeight, start, end: start });
 
-  let page = createPage();
+  let page = createPage(0);
   let maxHeight = firstHeight;
 
   function addRow(row) {
     page.rows.push(row);
+    page.end += 1;
     page.height += measureRow(row);
   }
 
@@ -44,7 +46,7 @@ export function* paginateTable(
         row = row.map((lines) => lines.slice(freeLineCount));
       }
       yield page;
-      page = createPage();
+      page = createPage(rowIndex);
       maxHeight = pageHeight;
     }
     addRow(row);

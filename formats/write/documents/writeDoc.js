@@ -8,7 +8,7 @@ import {
   TABLE_METRICS,
   TEXT_STYLES,
 } from './documentStyle';
-import { layOutDocument } from './layOutDocument';
+import { createCellReader, layOutDocument } from './layOutDocument';
 import { splitLines } from './wrapText';
 
 // Word reads the named page and the `mso-` properties. LibreOffice reads the plain page, `sdfield`
@@ -49,7 +49,8 @@ function formatParagraph(block) {
   return `<p style="margin:${spaceBefore}pt 0 ${spaceAfter}pt;font-family:${FONT_STACK};font-size:${fontSize}pt;color:#${color}${emphasis}">${formatText(block.text)}</p>\n`;
 }
 
-function* generateTable({ columns, rowCount, getCells }) {
+function* generateTable(table, readCells) {
+  const { columns, rowCount } = table;
   const alignments = columns.map(({ isNumeric }) => (isNumeric ? ' align="right"' : ''));
   const widths = columns.map(({ width }) => Math.floor(width * PIXELS_PER_POINT));
   const headerCells = columns.map(
@@ -60,15 +61,16 @@ function* generateTable({ columns, rowCount, getCells }) {
   yield `<table width="100%" cellspacing="0" cellpadding="4"><thead><tr>${headerCells.join('')}</tr></thead><tbody>\n`;
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
     const stripe = rowIndex % 2 === 1 ? ` bgcolor="#${COLORS.stripe}"` : '';
-    yield `<tr valign="top"${stripe}>${getCells(rowIndex).map(formatCell).join('')}</tr>\n`;
+    yield `<tr valign="top"${stripe}>${readCells(table, rowIndex).map(formatCell).join('')}</tr>\n`;
   }
   yield '</tbody></table>\n';
 }
 
-function* generateHtml(layout) {
+function* generateHtml(layout, onProgress) {
+  const readCells = createCellReader(layout, onProgress);
   yield formatHead(layout);
   for (const block of layout.blocks) {
-    if (block.type === 'table') yield* generateTable(block);
+    if (block.type === 'table') yield* generateTable(block, readCells);
     else yield formatParagraph(block);
   }
   yield `</div><div title="footer" id="footer" style="mso-element:footer">
@@ -77,6 +79,6 @@ function* generateHtml(layout) {
 }
 
 /** Writes `document` as the HTML that Word opens as a .doc. It cannot hold image blocks. */
-export function writeDoc(writeBytes, document, { signal } = {}) {
-  return writeTexts(writeBytes, generateHtml(layOutDocument(document)), signal);
+export function writeDoc(writeBytes, document, { signal, onProgress } = {}) {
+  return writeTexts(writeBytes, generateHtml(layOutDocument(document), onProgress), signal);
 }

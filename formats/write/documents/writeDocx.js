@@ -2,12 +2,12 @@ import { createZipWriter } from '../createZipWriter';
 import { addPackageManifest } from '../officePackage';
 import { writeInChunks } from '../writeTexts';
 import { formatFooter, formatSettings, formatStyles, generateBody } from './docxMarkup';
-import { layOutDocument } from './layOutDocument';
+import { createCellReader, layOutDocument } from './layOutDocument';
 
 const MAIN_PART = { path: 'document.xml', contentType: 'wordprocessingml.document.main' };
 
 /** Writes `document` as a DOCX file. */
-export async function writeDocx(writeBytes, document, { signal } = {}) {
+export async function writeDocx(writeBytes, document, { signal, onProgress } = {}) {
   const layout = layOutDocument(document);
   const xmlByName = { styles: formatStyles(), settings: formatSettings(), footer: formatFooter(layout) };
   const xmlParts = Object.entries(xmlByName).map(([name, xml]) => ({
@@ -32,7 +32,10 @@ export async function writeDocx(writeBytes, document, { signal } = {}) {
     mainPart: MAIN_PART,
     parts: [...xmlParts, ...imageParts],
   });
-  await zip.addTextEntry(`word/${MAIN_PART.path}`, generateBody(layout));
+  await zip.addTextEntry(
+    `word/${MAIN_PART.path}`,
+    generateBody(layout, createCellReader(layout, onProgress)),
+  );
   for (const { path, xml } of xmlParts) await zip.addTextEntry(`word/${path}`, [xml]);
   for (const { path, bytes } of imageParts) {
     await zip.addEntry(`word/${path}`, (writeEntryBytes) => writeInChunks(writeEntryBytes, bytes, signal));

@@ -1,6 +1,5 @@
 import { escapeMarkup } from '../escapeMarkup';
 import { checkSheetText, ERROR_CODES, formatColumnLetters, protectEscapeSequences } from './sheetLayout';
-import { WORKBOOK_LIMITS } from './workbookLimits';
 
 // Compression takes most of the time, in proportion to the length of the XML. So a cell has a
 // reference only after a gap, and short texts are shared, up to a count that keeps memory flat.
@@ -24,7 +23,6 @@ export function formatTextElement(text) {
 
 /** Formats the rows of one XLSX file, and collects the strings and number formats that they refer to. */
 export function createRowFormatter() {
-  const { maxCellLength } = WORKBOOK_LIMITS.xlsx;
   const tailsBySharedString = new Map();
   // Style 0 is the default.
   const styleIndexesByFormat = new Map();
@@ -58,9 +56,7 @@ export function createRowFormatter() {
     for (let columnIndex = 0; columnIndex < cells.length; columnIndex += 1) {
       const cell = cells[columnIndex];
       if (cell === null) continue;
-      if (typeof cell === 'string' && cell.length > maxCellLength) {
-        checkSheetText('xlsx', cell, sheetName, index, columnIndex);
-      }
+      if (typeof cell === 'string') checkSheetText('xlsx', cell, sheetName, index, columnIndex);
       const head =
         columnIndex === nextColumnIndex ? '<c' : `<c r="${formatColumnLetters(columnIndex)}${index + 1}"`;
       xml += head + formatTail(cell);

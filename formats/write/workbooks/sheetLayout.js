@@ -1,5 +1,5 @@
 import { formatInteger } from '../../../utils/formatNumber';
-import { checkCellLength } from './workbookLimits';
+import { checkCellLength, WORKBOOK_LIMITS } from './workbookLimits';
 
 const MAX_SHEET_NAME_LENGTH = 31;
 const ILLEGAL_SHEET_NAME_PATTERN = /[\u0000-\u001f:\\/?*[\]]/g;
@@ -61,9 +61,9 @@ export function measureColumnWidths(rows) {
 }
 
 /** Reads as many rows of `sheet` as `measureColumnWidths` uses. */
-export async function readLeadingRows(sheet) {
+export async function readLeadingRows(sheet, signal) {
   let leadingRows = [];
-  for await (const rows of sheet.readRowBatches()) {
+  for await (const rows of sheet.readRowBatches({ signal })) {
     leadingRows = leadingRows.concat(rows);
     if (leadingRows.length >= MEASURED_ROW_COUNT) break;
   }
@@ -71,11 +71,8 @@ export async function readLeadingRows(sheet) {
 }
 
 export function checkSheetText(format, text, sheetName, rowIndex, columnIndex) {
-  checkCellLength(
-    format,
-    text,
-    () => `Cell ${formatColumnLetters(columnIndex)}${rowIndex + 1} of “${sheetName}”`,
-  );
+  if (text.length <= WORKBOOK_LIMITS[format].maxCellLength) return;
+  checkCellLength(format, text, `Cell ${formatColumnLetters(columnIndex)}${rowIndex + 1} of “${sheetName}”`);
 }
 
 /** XLSX reads `_x0041_` as the character that it names, so text that looks so is escaped. */

@@ -21,17 +21,20 @@ const STRINGS_PART = {
 };
 const FIRST_CUSTOM_FORMAT_ID = 164;
 
-async function writeSheet(writeBytes, sheet, formatter, signal) {
+async function writeSheet(writeBytes, sheet, formatter, options) {
+  const { signal } = options;
+
   function* generateRows(rows) {
     for (const row of rows) yield formatter.formatRow(row, sheet.name);
   }
 
-  const columns = measureColumnWidths(await readLeadingRows(sheet))
+  const columns = measureColumnWidths(await readLeadingRows(sheet, signal))
     .map((width, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`)
     .join('');
   const head = `${XML_DECLARATION}<worksheet ${NAMESPACE}>${columns && `<cols>${columns}</cols>`}<sheetData>`;
   await writeTexts(writeBytes, [head], signal);
-  for await (const rows of sheet.readRowBatches()) await writeTexts(writeBytes, generateRows(rows), signal);
+  for await (const rows of sheet.readRowBatches(options))
+    await writeTexts(writeBytes, generateRows(rows), signal);
   await writeTexts(writeBytes, ['</sheetData></worksheet>'], signal);
 }
 
@@ -78,7 +81,7 @@ function* generateSharedStrings(formatter) {
 }
 
 /** Writes `sheets` batch by batch, so that memory does not grow with their size. */
-export async function streamXlsx(writeBytes, sheets, { signal } = {}) {
+export async function streamXlsx(writeBytes, sheets, options) {
   const formatter = createRowFormatter();
   const sheetParts = sheets.map((_, index) => ({
     id: `rId${index + 1}`,
@@ -87,7 +90,7 @@ export async function streamXlsx(writeBytes, sheets, { signal } = {}) {
     contentType: 'spreadsheetml.worksheet',
   }));
 
-  const zip = createZipWriter(writeBytes, signal);
+  const zip = createZipWriter(writeBytes, options.signal);
   await addPackageManifest(zip, {
     directory: 'xl',
     mainPart: MAIN_PART,
@@ -96,7 +99,7 @@ export async function streamXlsx(writeBytes, sheets, { signal } = {}) {
   await zip.addTextEntry(`xl/${MAIN_PART.path}`, [formatWorkbook(sheets, sheetParts)]);
   for (const [index, sheet] of sheets.entries()) {
     await zip.addEntry(`xl/${sheetParts[index].path}`, (writeEntryBytes) =>
-      writeSheet(writeEntryBytes, sheet, formatter, signal),
+      writeSheet(writeEntryBytes, sheet, formatter, options),
     );
   }
   await zip.addTextEntry(`xl/${STYLES_PART.path}`, [formatStyles(formatter.listNumberFormats())]);

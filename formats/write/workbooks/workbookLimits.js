@@ -21,14 +21,14 @@ export function checkWorkbookLimits(format, { rowCount = 0, columnCount = 0, cel
   }
 }
 
-/** Throws `CELL_TOO_LONG` if a cell of `format` cannot hold `text`. `getLocation()` names the cell. */
-export function checkCellLength(format, text, getLocation) {
+/** Throws `CELL_TOO_LONG` if a cell of `format` cannot hold `text`. `location` is the user's name for the cell. */
+export function checkCellLength(format, text, location) {
   const limit = WORKBOOK_LIMITS[format].maxCellLength;
   if (text.length <= limit) return;
   throw new AppError('CELL_TOO_LONG', `cell length ${text.length} exceeds the ${format} limit ${limit}`, {
     format,
     limit,
     length: text.length,
-    location: getLocation(),
+    location,
   });
 }

@@ -12,14 +12,15 @@ const CELL_MARKUP_LENGTH = 40;
 
 const estimateXmlLength = (cell) => CELL_MARKUP_LENGTH + (typeof cell === 'string' ? cell.length : 0);
 
-/** Resolves to `sheets` with their `rows`, or to null as soon as their XML would exceed `maxXmlLength`. */
-async function loadSheets(format, sheets, maxXmlLength) {
+/** Resolves to `sheets` with their `rows`, or to null as soon as they prove large enough to stream. */
+async function loadSheets(format, sheets, signal) {
+  const maxXmlLength = format === 'xlsx' ? MAX_UNSTREAMED_XML_LENGTH : Infinity;
   const loadedSheets = [];
   let xmlLength = 0;
   let cellCount = 0;
   for (const sheet of sheets) {
     const batches = [];
-    for await (const rows of sheet.readRowBatches()) {
+    for await (const rows of sheet.readRowBatches({ signal })) {
       xmlLength += sum(rows, ({ cells }) => sum(cells, estimateXmlLength));
       if (xmlLength > maxXmlLength) return null;
       cellCount += sum(rows, ({ cells }) => cells.length);
@@ -57,16 +58,13 @@ export async function* convertTableToSheetRows({
 
 /**
  * Writes an 'xlsx' or 'xls' file. Each sheet is `{ name, visibility, readRowBatches }`. Every call of
- * `readRowBatches()` returns a new async iterable of arrays of `{ index, cells }`, in index order.
+ * `readRowBatches({ signal, onProgress })` returns a new async iterable of arrays of
+ * `{ index, cells }`, in index order.
  */
-export async function writeWorkbook(writeBytes, format, sheets, options) {
+export async function writeWorkbook(writeBytes, format, sheets, options = {}) {
   const names = toLegalSheetNames(sheets.map(({ name }) => name));
   const namedSheets = sheets.map((sheet, index) => ({ visibility: 'visible', ...sheet, name: names[index] }));
-  const loadedSheets = await loadSheets(
-    format,
-    namedSheets,
-    format === 'xlsx' ? MAX_UNSTREAMED_XML_LENGTH : Infinity,
-  );
+  const loadedSheets = await loadSheets(format, namedSheets, options.signal);
   if (loadedSheets) await writeWithSheetJs(writeBytes, format, loadedSheets, options);
   else await streamXlsx(writeBytes, namedSheets, options);
 }
