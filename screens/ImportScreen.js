@@ -41,10 +41,10 @@ const ImportScreen = ({ navigation, route }) => {
         {(preview) => (
           <ScrollContent>
             <ErrorBanner error={task.error} />
-            {preview.sheetNames.length > 1 && (
+            {preview.sheets.length > 1 && (
               <SelectField
                 label="Sheet"
-                options={preview.sheetNames.map((name) => ({ value: name, label: name }))}
+                options={preview.sheets.map(({ name }) => ({ value: name, label: name }))}
                 value={preview.sheetName}
                 onChange={(sheetName) => setOptions({ ...options, sheetName })}
               />

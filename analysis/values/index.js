@@ -25,7 +25,18 @@ const WORKBOOK_ERRORS = [
 ];
 
 /** The trimmed, lower-case texts that count as empty in a column of numbers or dates. */
-export const EMPTY_MARKERS = new Set(['', 'n/a', 'na', 'null', 'nan', '-', '–', '—', '.', ...WORKBOOK_ERRORS]);
+export const EMPTY_MARKERS = new Set([
+  '',
+  'n/a',
+  'na',
+  'null',
+  'nan',
+  '-',
+  '–',
+  '—',
+  '.',
+  ...WORKBOOK_ERRORS,
+]);
 
 export const isNumericType = (type) => type === 'number' || type === 'lat' || type === 'lon';
 

@@ -1,0 +1,134 @@
+import { MAX_ROW_COUNT } from '../../utils/limits';
+import { isEmptyMarker } from '../values';
+import { parseCoordinate } from '../values/coordinates';
+import { evaluateDate, splitDate } from '../values/dates';
+import { evaluateNumber, isCode, parsePlainNumber, splitNumber } from '../values/numbers';
+
+export const MIN_MATCH_RATIO = 0.9;
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
+// With more text cells than this, no dataset has enough rows to reach `MIN_MATCH_RATIO`.
+const MAX_TEXT_COUNT = Math.ceil(MAX_ROW_COUNT * (1 - MIN_MATCH_RATIO));
+const THOUSANDS_PATTERN = /^[-+]?[1-9]\d{0,2}\.\d{3}\s*$/;
+
+/**
+ * Returns the counts from which `resolveColumns` chooses a column's type and format. They cover every
+ * reading at once, so one pass over the cells decides. `coordinateType` is 'lat', 'lon' or null.
+ */
+export function createColumnProfile({ coordinateType = null, isTypeFixed = false } = {}) {
+  return {
+    coordinateType,
+    maxTextCount: isTypeFixed ? Infinity : MAX_TEXT_COUNT,
+    filledCount: 0,
+    textCount: 0,
+    coordinateCount: 0,
+    // The numbers that fit each decimal separator, and one whose value depends on the choice.
+    pointCount: 0,
+    commaCount: 0,
+    separatorExample: null,
+    fractionCount: 0,
+    hasCode: false,
+    percentCount: 0,
+    currency: null,
+    hasMixedCurrencies: false,
+    // The dates whose text fixes their order, and the others by the orders that they fit.
+    fixedDateCount: 0,
+    datesByOrder: Object.fromEntries(
+      DATE_ORDERS.map((order) => [order, { count: 0, min: Infinity, max: -Infinity }]),
+    ),
+    dateExample: null,
+    dateStyle: null,
+    hasOffsets: false,
+    fiscalYearCount: 0,
+  };
+}
+
+function addCurrency(profile, currencySymbol, currencyPosition) {
+  profile.currency ??= { currencySymbol, currencyPosition };
+  if (profile.currency.currencySymbol !== currencySymbol) profile.hasMixedCurrencies = true;
+}
+
+function addFormattedNumber(profile, text) {
+  const parts = splitNumber(text);
+  const pointValue = parts && evaluateNumber(parts, '.');
+  const commaValue = parts && evaluateNumber(parts, ',');
+  if (pointValue === null && commaValue === null) return false;
+  if (pointValue !== null) profile.pointCount += 1;
+  if (commaValue !== null) profile.commaCount += 1;
+  if (pointValue !== commaValue) profile.separatorExample ??= text;
+  if (isCode(text)) profile.hasCode = true;
+  else if (text !== parts.digits || pointValue !== commaValue) profile.fractionCount += 1;
+  if (parts.isPercent) profile.percentCount += 1;
+  if (parts.currencyPrefix) addCurrency(profile, parts.currencyPrefix, 'prefix');
+  if (parts.currencySuffix) addCurrency(profile, parts.currencySuffix, 'suffix');
+  return true;
+}
+
+function addUnorderedDate(profile, parts, text) {
+  const values = DATE_ORDERS.map((order) => evaluateDate(parts, order));
+  values.forEach((value, index) => {
+    if (value === null) return;
+    const dates = profile.datesByOrder[DATE_ORDERS[index]];
+    dates.count += 1;
+    dates.min = Math.min(dates.min, value);
+    dates.max = Math.max(dates.max, value);
+  });
+  if (values.every((value) => value === null)) return false;
+  if (values[0] !== values[1]) profile.dateExample ??= text;
+  if (profile.dateStyle?.order !== null) profile.dateStyle = parts;
+  return true;
+}
+
+function addDate(profile, text) {
+  const parts = splitDate(text);
+  if (!parts) return false;
+  if (parts.time.offsetMs !== null) profile.hasOffsets = true;
+  if (parts.order === null) return addUnorderedDate(profile, parts, text);
+  if (evaluateDate(parts) === null) return false;
+  profile.fixedDateCount += 1;
+  profile.dateStyle ??= parts;
+  // "2010-11" may be November 2010 or the financial year that ends in 2011.
+  if (!parts.hasDay && (+parts.first + 1) % 100 === +parts.second) profile.fiscalYearCount += 1;
+  return true;
+}
+
+function addPlainNumber(profile, cell) {
+  profile.filledCount += 1;
+  profile.pointCount += 1;
+  profile.coordinateCount += 1;
+  const pointIndex = cell.indexOf('.');
+  if (pointIndex === -1) {
+    profile.commaCount += 1;
+    if (isCode(cell.trim())) profile.hasCode = true;
+    return;
+  }
+  profile.fractionCount += 1;
+  profile.separatorExample ??= cell;
+  if (cell.length - pointIndex > 3 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
+}
+
+/** Counts the text `cell` in `profile`. */
+export function addCell(profile, cell) {
+  if (profile.textCount > profile.maxTextCount) return;
+  if (!Number.isNaN(parsePlainNumber(cell))) {
+    addPlainNumber(profile, cell);
+    return;
+  }
+  const text = cell.trim();
+  if (isEmptyMarker(text)) return;
+  profile.filledCount += 1;
+  const isCoordinate =
+    profile.coordinateType !== null && parseCoordinate(text, profile.coordinateType) !== null;
+  if (isCoordinate) profile.coordinateCount += 1;
+  const isValue = /\d/.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
+  if (!isValue && !isCoordinate) profile.textCount += 1;
+}
+
+/** Counts a workbook's typed number, which fits either decimal separator. */
+export function addTypedNumber(profile, { isPercent, currencySymbol }) {
+  profile.filledCount += 1;
+  profile.pointCount += 1;
+  profile.commaCount += 1;
+  profile.coordinateCount += 1;
+  if (isPercent) profile.percentCount += 1;
+  if (currencySymbol) addCurrency(profile, currencySymbol, undefined);
+}

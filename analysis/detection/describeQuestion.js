@@ -1,0 +1,48 @@
+import { formatDay } from '../../utils/formatDate';
+import { formatNumber } from '../../utils/formatNumber';
+import { parseDate } from '../values/dates';
+import { parseNumber } from '../values/numbers';
+
+const MAX_LISTED_NAME_COUNT = 3;
+const ORDER_LABELS = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
+const SEPARATOR_LABELS = { '.': 'Decimal point', ',': 'Decimal comma' };
+const REASON_TEXTS = {
+  columns: ' The other columns suggest the answer.',
+  delimiter: ' Files with semicolons usually have decimal commas.',
+};
+
+function listNames(names) {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
+  if (names.length > listedNames.length) listedNames.push(`${names.length - listedNames.length} more`);
+  return listedNames.length > 1
+    ? `${listedNames.slice(0, -1).join(', ')} and ${listedNames.at(-1)}`
+    : listedNames[0];
+}
+
+function describeChoice(key, example, value) {
+  if (key === 'dateOrder') {
+    const epochMs = parseDate(example, value);
+    return {
+      value,
+      label: ORDER_LABELS[value],
+      reading: epochMs === null ? 'Not a date' : formatDay(epochMs),
+    };
+  }
+  const number = parseNumber(example, value);
+  // Without grouping, the reading cannot be misread in its turn.
+  const reading = number === null ? 'Not a number' : formatNumber(number).replace(/,/g, '');
+  return { value, label: SEPARATOR_LABELS[value], reading };
+}
+
+/** Returns `{ title, message, choices: [{ value, label, reading }] }` for a question of `resolveColumns`. */
+export function describeQuestion({ key, choices, example, reason, columnNames }) {
+  const names = listNames(columnNames);
+  return {
+    title: `How should ${example.trim()} be read?`,
+    message:
+      key === 'dateOrder'
+        ? `The dates in ${names} fit more than one order.`
+        : `The numbers in ${names} fit a decimal point and a decimal comma.${REASON_TEXTS[reason] ?? ''}`,
+    choices: choices.map((value) => describeChoice(key, example, value)),
+  };
+}

@@ -1,0 +1,45 @@
+import { parseNumber } from '../../analysis/values/numbers';
+import { parseCsvText } from './csvText';
+import { isFilledCell } from './workbookCells';
+
+// A tie goes to the earlier delimiter, because cell text holds the later ones more often.
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LINE_COUNT = 60;
+const SAMPLE_CELL_COUNT = 20;
+
+const holdsDelimiter = (cell) =>
+  /[\t;|,]/.test(cell) && (parseNumber(cell, ',') ?? parseNumber(cell)) === null;
+
+function countMostCommon(values) {
+  const countsByValue = new Map();
+  for (const value of values) countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
+  return Math.max(...countsByValue.values());
+}
+
+/** Scores a delimiter by the rows that it splits, evenly, into cells that hold no other delimiter. */
+function scoreDelimiter(text, delimiter) {
+  if (!text.includes(delimiter)) return 0;
+  const rows = parseCsvText(text, delimiter, true).rows.filter((cells) => cells.some(isFilledCell));
+  const splitRows = rows.filter((cells) => cells.length > 1);
+  const tableRowCount = rows.length - rows.indexOf(splitRows[0]);
+  if (splitRows.length < Math.max(Math.min(2, rows.length), tableRowCount / 2)) return 0;
+  const evenRowCount = countMostCommon(splitRows.map((cells) => cells.length));
+  const cleanRows = splitRows.filter((cells) => !cells.slice(0, SAMPLE_CELL_COUNT).some(holdsDelimiter));
+  return splitRows.length + evenRowCount + cleanRows.length;
+}
+
+/** Whether `lines` are one column of numbers with decimal commas below a one-word header. */
+function isDecimalCommaColumn([header, ...lines]) {
+  const commaLines = lines.filter((line) => line.includes(','));
+  const isHeader = header.trim() !== '' && !header.includes(',');
+  return isHeader && commaLines.length > 0 && commaLines.every((line) => parseNumber(line, ',') !== null);
+}
+
+/** Returns the delimiter of the CSV file that starts with `text`, whose lines end in "\n". */
+export function detectDelimiter(text) {
+  const lines = text.trimStart().split('\n', SAMPLE_LINE_COUNT);
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(lines.join('\n'), delimiter));
+  const bestScore = Math.max(...scores);
+  const delimiter = bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : ',';
+  return delimiter === ',' && isDecimalCommaColumn(lines) ? ';' : delimiter;
+}

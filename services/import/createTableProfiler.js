@@ -1,0 +1,105 @@
+import { createColumnNames, detectCoordinateTypes } from '../../analysis/detection/columnNames';
+import { addCell, addTypedNumber, createColumnProfile } from '../../analysis/detection/columnProfile';
+import { resolveColumns } from '../../analysis/detection/resolveColumns';
+import { describeNumberCell, formatWorkbookCell, isFilledCell } from '../../formats/read/workbookCells';
+import { AppError } from '../../utils/AppError';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../../utils/limits';
+
+export function checkRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new AppError('TOO_MANY_ROWS', `rowCount ${rowCount} exceeds MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
+  }
+}
+
+/** Returns `isDataRow(row)`, which is false for title rows, the header and repetitions of the header. */
+export function createDataRowTest({ startRowIndex, headerRow }) {
+  const labels = headerRow?.cells ?? [];
+  const firstIndex = labels.findIndex(isFilledCell);
+  // Files that were joined repeat their header. In a single column, that may as well be a value.
+  const canRepeat = labels.filter(isFilledCell).length > 1;
+  const repeatsHeader = (cells) =>
+    cells[firstIndex] === labels[firstIndex] &&
+    cells.every((cell, index) => formatWorkbookCell(cell) === (labels[index] ?? '')) &&
+    !labels.slice(cells.length).some(isFilledCell);
+  const firstDataRowIndex = startRowIndex + (headerRow ? 1 : 0);
+  return ({ index, cells }) => index >= firstDataRowIndex && !(canRepeat && repeatsHeader(cells));
+}
+
+/**
+ * Follows the rows of a table and resolves its layout: `{ firstColumnIndex, columns, questions,
+ * rowCount, repeatedHeaderCount, extraColumnCount }`.
+ */
+export function createTableProfiler(plan) {
+  const { source, headerRow, startRowIndex, options } = plan;
+  const headerTexts = headerRow?.cells ?? [];
+  const coordinateTypes = detectCoordinateTypes(headerTexts);
+  const isDataRow = createDataRowTest(plan);
+  // By the column's index in the sheet.
+  const profiles = [];
+  let firstColumnIndex = Infinity;
+  let endColumnIndex = 0;
+  let rowCount = 0;
+  let repeatedHeaderCount = 0;
+
+  function includeColumn(index) {
+    firstColumnIndex = Math.min(firstColumnIndex, index);
+    endColumnIndex = Math.max(endColumnIndex, index + 1);
+    if (endColumnIndex - firstColumnIndex > MAX_COLUMN_COUNT) {
+      throw new AppError('TOO_MANY_COLUMNS', `column ${index} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`);
+    }
+    while (profiles.length <= index) {
+      const isTypeFixed = Boolean(options.columnOverrides[profiles.length]?.type);
+      profiles.push(createColumnProfile({ coordinateType: coordinateTypes[profiles.length], isTypeFixed }));
+    }
+  }
+
+  function addCells(cells) {
+    for (let index = 0; index < cells.length; index += 1) {
+      const cell = cells[index];
+      if (index < firstColumnIndex || index >= endColumnIndex) {
+        if (!isFilledCell(cell)) continue;
+        includeColumn(index);
+      }
+      const number = typeof cell === 'string' ? null : describeNumberCell(cell);
+      if (number) addTypedNumber(profiles[index], number);
+      else addCell(profiles[index], formatWorkbookCell(cell));
+    }
+  }
+
+  /** Profiles the data rows among `rows` and returns them. */
+  function addRows(rows) {
+    const dataRows = rows.filter(isDataRow);
+    rowCount += dataRows.length;
+    checkRowCount(rowCount);
+    repeatedHeaderCount += rows.filter(({ index }) => index > startRowIndex).length;
+    repeatedHeaderCount -= dataRows.filter(({ index }) => index > startRowIndex).length;
+    for (const { cells } of dataRows) addCells(cells);
+    return dataRows;
+  }
+
+  function resolveLayout({ decimalSeparator, dateOrder, regionCode }) {
+    const indexes = Array.from(
+      { length: endColumnIndex - firstColumnIndex },
+      (_, index) => firstColumnIndex + index,
+    );
+    const names = createColumnNames(indexes.map((index) => headerTexts[index] ?? ''));
+    const inputs = indexes.map((index, position) => ({
+      name: names[position],
+      profile: profiles[index],
+      override: options.columnOverrides[index],
+    }));
+    const context = { delimiter: source.delimiter, decimalSeparator, dateOrder, regionCode };
+    const extraColumnCount = headerRow ? endColumnIndex - headerEndIndex : 0;
+    return {
+      ...resolveColumns(inputs, context),
+      firstColumnIndex,
+      rowCount,
+      repeatedHeaderCount,
+      extraColumnCount,
+    };
+  }
+
+  headerTexts.forEach((text, index) => isFilledCell(text) && includeColumn(index));
+  const headerEndIndex = endColumnIndex;
+  return { addRows, resolveLayout };
+}
