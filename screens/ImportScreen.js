@@ -1,65 +1,40 @@
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import Button from '../components/Button';
-import ErrorBanner from '../components/ErrorBanner';
-import PreviewTable from '../components/PreviewTable';
-import ProgressPanel from '../components/ProgressPanel';
-import QueryView from '../components/QueryView';
-import Screen from '../components/Screen';
-import ScrollContent from '../components/ScrollContent';
-import SelectField from '../components/SelectField';
-import SwitchRow from '../components/SwitchRow';
-import { useServices } from '../hooks/contexts';
-import { useQuery } from '../hooks/useQuery';
-import { useTask } from '../hooks/useTask';
+import FileImport from '../components/import/FileImport';
+import { useServices, useSnackbar } from '../hooks/contexts';
+import { createImportStore } from '../stores/importStore';
+import { formatCount } from '../utils/formatNumber';
 
 const ImportScreen = ({ navigation, route }) => {
-  const {
-    files: [file],
-    nextRoute,
-  } = route.params;
+  const { nextRoute = 'Dataset', nextParams } = route.params;
   const { imports } = useServices();
-  const [options, setOptions] = useState({ hasHeader: true });
-  const query = useQuery(useCallback(() => imports.previewFile(file, options), [imports, file, options]));
-  const task = useTask();
+  const showSnackbar = useSnackbar();
+  const [store] = useState(() => createImportStore(route.params.files));
+  const { files, fileIndex, datasetIds, advanceFile } = useStore(store);
 
-  const handleImport = () =>
-    task.run(async (taskOptions) => {
-      const { datasetId } = await imports.importFile(file, options, taskOptions);
-      navigation.replace(nextRoute, { datasetId });
-    });
-
-  const footer = task.isRunning ? (
-    <ProgressPanel label="Importing…" progress={task.progress} onCancel={task.cancel} />
-  ) : (
-    <Button label="Import file" disabled={!query.data || query.isLoading} onPress={handleImport} />
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => store.getState().files.forEach(imports.discardFile)),
+    [navigation, store, imports],
   );
 
-  return (
-    <Screen title="Import" subtitle={file.name} footer={footer}>
-      <QueryView query={query} errorTitle="This file could not be read">
-        {(preview) => (
-          <ScrollContent>
-            <ErrorBanner error={task.error} />
-            {preview.sheets.length > 1 && (
-              <SelectField
-                label="Sheet"
-                options={preview.sheets.map(({ name }) => ({ value: name, label: name }))}
-                value={preview.sheetName}
-                onChange={(sheetName) => setOptions({ ...options, sheetName })}
-              />
-            )}
-            <SwitchRow
-              label="First row is header"
-              value={options.hasHeader}
-              onChange={(hasHeader) => setOptions({ ...options, hasHeader })}
-            />
-            <PreviewTable columns={preview.columns} rows={preview.rows.slice(0, 20)} />
-          </ScrollContent>
-        )}
-      </QueryView>
-    </Screen>
-  );
+  function handleFinish(result) {
+    const importedIds = result ? [...datasetIds, result.datasetId] : datasetIds;
+    const messages = [...(result?.notices ?? [])];
+    if (fileIndex + 1 < files.length) {
+      if (result) messages.unshift(`Imported “${result.name}”.`);
+      imports.discardFile(files[fileIndex]);
+      advanceFile(importedIds);
+    } else if (importedIds.length === 1) {
+      navigation.replace(nextRoute, { ...nextParams, datasetId: importedIds[0] });
+    } else {
+      if (importedIds.length > 1) messages.unshift(`Imported ${formatCount(importedIds.length, 'file')}.`);
+      navigation.goBack();
+    }
+    if (messages.length > 0) showSnackbar({ message: messages.join(' ') });
+  }
+
+  return <FileImport key={files[fileIndex].uri} store={store} onFinish={handleFinish} />;
 };
 
 export default ImportScreen;

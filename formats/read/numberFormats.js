@@ -37,7 +37,10 @@ export const BUILT_IN_FORMATS = {
 };
 
 const LITERAL_PATTERN = /"[^"]*"|[\\_*].|\[(?![hms]+\])[^\]]*\]|General/gi;
-const CURRENCY_PATTERN = /\[\$([^\]-]+)|(?:^|[^[])([A-Z]{0,2}\$|[€£¥₹₩₽₺])/;
+const CURRENCY_PATTERN =
+  /\[\$([^\]-]+)|(?:^|[^[])([A-Z]{0,2}\$|[€£¥₹₩₽₺₪₫₱₴₦฿₿]|zł|Kč|kr|Ft|CHF|EUR|USD|GBP)/;
+// A workbook date has no UTC offset, so an export writes it into the format as a literal.
+const OFFSET_PATTERN = /" ?([-+]\d\d:\d\d)"$/;
 const descriptionsByFormat = createLruCache(256);
 
 function getKind(tokens) {
@@ -48,7 +51,7 @@ function getKind(tokens) {
 }
 
 /**
- * Returns `{ kind, isPercent, currencySymbol }` for a workbook's number format. `kind` is 'date',
+ * Returns `{ kind, isPercent, offsetText, currencySymbol }` for a workbook's number format. `kind` is 'date',
  * 'time', 'duration', 'code' (padded with zeros, as in "00000") or 'number'.
  */
 export function describeNumberFormat(format) {
@@ -60,6 +63,7 @@ export function describeNumberFormat(format) {
       // Some writers leave a currency's letters unquoted beside the digit placeholders.
       kind: /[#?]|0\.0/.test(tokens) ? 'number' : getKind(tokens),
       isPercent: tokens.includes('%'),
+      offsetText: OFFSET_PATTERN.exec(format)?.[1] ?? '',
       currencySymbol: currencyMatch?.[1] ?? currencyMatch?.[2],
     };
     descriptionsByFormat.set(format, description);

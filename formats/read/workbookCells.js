@@ -55,8 +55,10 @@ export function formatWorkbookCell(cell, decimalSeparator) {
   if (cell.error) return cell.error;
   const number = describeNumberCell(cell);
   if (number) return formatNumberCell(cell.value ?? cell, { decimalSeparator, isPercent: number.isPercent });
-  const { kind } = describeNumberFormat(cell.format);
+  const { kind, offsetText } = describeNumberFormat(cell.format);
   if (kind === 'code') return String(cell.value).padStart(cell.format.match(/0/g).length, '0');
   if (kind === 'duration' || cell.value < 1) return formatTime(cell.value);
-  return formatDateCell(convertSerialToEpochMs(cell.value), {});
+  const epochMs = convertSerialToEpochMs(cell.value);
+  const midnightText = offsetText && epochMs % DAY_MS === 0 ? ' 00:00:00' : '';
+  return formatDateCell(epochMs, {}) + midnightText + offsetText;
 }
