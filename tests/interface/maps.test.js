@@ -126,7 +126,7 @@ describe("the phone's map", () => {
   test('gives the two ends of a loop one marker', async () => {
     await openMap('route', `${ROUTE_CSV}\n10,20`);
 
-    expect(listTileMarkerLabels()).toContain('Start · Finish');
+    expect(listTileMarkerLabels()).toContain('Start and finish');
   });
 
   test('clusters notes that are close together', async () => {

@@ -1,7 +1,11 @@
+import { greatest, pairs } from 'd3-array';
+
 // World coordinates are Web Mercator, as on the tile maps: x runs from 0 at 180° W to 1 at 180° E,
 // and y from 0 at 85.05° N to 1 at 85.05° S.
 
 const MAX_LATITUDE = 85.0511287798;
+const SECTOR_COUNT = 36;
+const MAX_WRAPPED_WIDTH_RATIO = 0.9;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -49,19 +53,26 @@ export function measureBounds({ xs, ys }, startIndex = 0, endIndex = xs.length) 
   return { minX, maxX, minY, maxY };
 }
 
+// Returns the widest stretch of x without a point, between the sectors that have points.
+function findWidestGap(xs) {
+  const sectors = Array.from({ length: SECTOR_COUNT + 1 }, () => ({ minX: Infinity, maxX: -Infinity }));
+  for (let index = 0; index < xs.length; index += 1) {
+    const x = xs[index];
+    const sector = sectors[(x * SECTOR_COUNT) | 0];
+    if (x < sector.minX) sector.minX = x;
+    if (x > sector.maxX) sector.maxX = x;
+  }
+  const occupiedSectors = sectors.filter(({ minX }) => minX !== Infinity);
+  const gaps = pairs(occupiedSectors, (west, east) => ({ startX: west.maxX, endX: east.minX }));
+  return greatest(gaps, ({ startX, endX }) => endX - startX);
+}
+
 /** Like `measureBounds`, but the bounds cross 180°, with `maxX` above 1, where that is clearly narrower. */
 export function measureWrappedBounds({ xs, ys }) {
   const bounds = measureBounds({ xs, ys });
   const width = bounds.maxX - bounds.minX;
   if (width <= 0.5) return bounds;
-
-  let minEasternX = 1;
-  let maxWesternX = 0;
-  for (let index = 0; index < xs.length; index += 1) {
-    const x = xs[index];
-    if (x >= 0.5 && x < minEasternX) minEasternX = x;
-    if (x < 0.5 && x > maxWesternX) maxWesternX = x;
-  }
-  const wrappedWidth = maxWesternX + 1 - minEasternX;
-  return wrappedWidth < width * 0.9 ? { ...bounds, minX: minEasternX, maxX: maxWesternX + 1 } : bounds;
+  const { startX, endX } = findWidestGap(xs);
+  const isNarrower = startX + 1 - endX < width * MAX_WRAPPED_WIDTH_RATIO;
+  return isNarrower ? { ...bounds, minX: endX, maxX: startX + 1 } : bounds;
 }

@@ -21,6 +21,12 @@ const MAX_LONGITUDE_DELTA = 359;
 
 // Room for the markers at the edge of the data, and for the grid's labels on the left and at the top.
 const MARKER_PADDING = { left: 72, right: 38, top: 54, bottom: 38 };
+// Across a continent the latitudes are whole degrees, and their labels short.
+const CONTINENT_WIDTH = 0.1;
+const CONTINENT_PADDING = { ...MARKER_PADDING, left: MARKER_PADDING.right };
+
+const getMarkerPadding = ({ minX, maxX }) =>
+  maxX - minX > CONTINENT_WIDTH ? CONTINENT_PADDING : MARKER_PADDING;
 
 export function getMinScale({ width, height }) {
   return Math.min(width, height) * MIN_WORLD_TO_VIEWPORT_RATIO;
@@ -31,7 +37,8 @@ function clampScale(scale, size) {
 }
 
 /** Returns the viewport of `width` by `height` that shows `bounds` inside `padding`. */
-export function fitViewport({ minX, maxX, minY, maxY }, { width, height }, padding = MARKER_PADDING) {
+export function fitViewport(bounds, { width, height }, padding = getMarkerPadding(bounds)) {
+  const { minX, maxX, minY, maxY } = bounds;
   const tightScale = Math.min(
     Math.max(1, width - padding.left - padding.right) / Math.min(1, maxX - minX),
     Math.max(1, height - padding.top - padding.bottom) / (maxY - minY),

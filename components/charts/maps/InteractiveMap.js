@@ -9,10 +9,10 @@ import { spacing } from '../../../theme/tokens';
 import ChartReadout from '../ChartReadout';
 import GridMap from './GridMap';
 import MapFrame from './MapFrame';
+import MapLegend from './MapLegend';
 import MapToolbar from './MapToolbar';
 import { MARKER_STYLES_BY_TYPE } from './markerAppearance';
 import NoteList from './NoteList';
-import TemperatureLegend from './TemperatureLegend';
 import TileMap from './TileMap';
 import { useMapScene } from './useMapScene';
 import { useMapSource } from './useMapSource';
@@ -86,7 +86,7 @@ const InteractiveMap = ({ model, isFullScreen, width, height, onShowRows }) => {
       </MapFrame>
       <View style={hasSidePanel ? styles.sidePanel : isFullScreen && hasNotes && styles.notesPanel}>
         {hasSidePanel && readout}
-        {model.type === 'weather' && <TemperatureLegend model={model} />}
+        <MapLegend model={model} />
         <MapToolbar mapSource={mapSource} viewport={viewport} zoom={zoom} />
         {hasNotes && (
           <NoteList

@@ -9,10 +9,10 @@ import AppText from '../../AppText';
 import ChartReadout from '../ChartReadout';
 import GridDrawing from './GridDrawing';
 import MapFrame from './MapFrame';
+import MapLegend from './MapLegend';
 import { BORDERS_CREDIT } from './MapToolbar';
 import { paginateNotes } from './notePages';
 import NoteRow from './NoteRow';
-import TemperatureLegend from './TemperatureLegend';
 import { useMapScene } from './useMapScene';
 
 const HEIGHT_TO_WIDTH_RATIO = 0.8;
@@ -37,7 +37,7 @@ const StaticMap = ({ model, width }) => {
       <MapFrame>
         <GridDrawing model={model} scene={scene} viewport={viewport} />
       </MapFrame>
-      {type === 'weather' && <TemperatureLegend model={model} />}
+      <MapLegend model={model} />
       {showsBorders && canDrawBorders(viewport) && <Caption>{BORDERS_CREDIT}</Caption>}
     </>
   );

@@ -67,7 +67,7 @@ const MapToolbar = ({ mapSource: { source, showGrid, showTiles }, viewport, zoom
 };
 
 const styles = StyleSheet.create({
-  toolbar: { gap: spacing.xs },
+  toolbar: { gap: spacing.xs, paddingTop: spacing.xs },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   zoom: { flexGrow: 1, marginRight: -spacing.sm },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -15,7 +15,7 @@ const TIP_SIZE = 10;
 const MarkerGlyph = ({ marker }) => {
   const styles = useStyles();
   const theme = useTheme();
-  const { shape, text, icon, colors, badgeText, isSelected } = marker;
+  const { shape, icons, text, colors, badgeText, isSelected } = marker;
   const { width, height, bodyWidth, bodyHeight, anchorTop } = measureMarker(marker);
   const selectionColor = theme.colors.text;
   const haloSize = { width: bodyWidth + 2 * BUBBLE_HALO_WIDTH, height: bodyHeight + 2 * BUBBLE_HALO_WIDTH };
@@ -38,15 +38,19 @@ const MarkerGlyph = ({ marker }) => {
           isSelected && { borderColor: selectionColor, borderWidth: 2.5 },
         ]}
       >
-        {icon && <Icon name={icon} size={MARKER_ICON_SIZE} color={colors.content} />}
-        <AppText
-          variant="captionStrong"
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={{ color: colors.content }}
-        >
-          {text}
-        </AppText>
+        {icons?.map((icon) => (
+          <Icon key={icon} name={icon} size={MARKER_ICON_SIZE} color={colors.content} />
+        ))}
+        {text && (
+          <AppText
+            variant="captionStrong"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={{ color: colors.content }}
+          >
+            {text}
+          </AppText>
+        )}
       </View>
       {badgeText && (
         <View style={styles.badge}>
@@ -78,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, radii, isDark }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
+    gap: 2,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: isDark ? 'rgba(255, 255, 255, 0.35)' : 'rgba(31, 41, 55, 0.2)',

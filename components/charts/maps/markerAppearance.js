@@ -3,22 +3,22 @@ import { formatCompactNumber, formatCount, formatInteger } from '../../../utils/
 import { MIN_TARGET_SIZE } from '../../../theme/tokens';
 import { estimateTextWidth } from '../plotLayout';
 
-// An appearance is `{ shape, text, icon, colors, badgeText }`. `shape` is 'pill', 'pin' or 'bubble', and
-// `colors` is `{ fill, content }`. Markers keep their colours in both themes, as they lie on map tiles.
+// An appearance is `{ shape, icons, text, colors, badgeText, label }`. `shape` is 'pill', 'pin' or 'bubble',
+// and `colors` is `{ fill, content }`. Markers keep their colours in both themes, as they lie on map tiles.
 
-export const MARKER_FONT_SIZE = 12;
-export const MARKER_BODY_HEIGHT = 28;
+const MARKER_FONT_SIZE = 12;
+const MARKER_BODY_HEIGHT = 28;
 export const MARKER_ICON_SIZE = 14;
 export const PIN_TIP_HEIGHT = 6;
-export const BADGE_OVERHANG = 9;
+const BADGE_OVERHANG = 9;
 export const BUBBLE_HALO_WIDTH = 5;
 
 const INK = '#1F2937';
 const WHITE = '#FFFFFF';
 const NOTE_COLORS = { fill: '#7C3AED', content: WHITE };
 const CLUSTER_COLORS = { fill: '#EDE9FE', content: '#5B21B6' };
-const START_COLORS = { fill: '#047857', content: WHITE };
-const FINISH_COLORS = { fill: '#374151', content: WHITE };
+export const START_COLORS = { fill: '#047857', content: WHITE };
+export const FINISH_COLORS = { fill: '#374151', content: WHITE };
 const DISTANCE_COLORS = { fill: WHITE, content: '#5B21B6' };
 
 /** From the coldest fifth of the range to the warmest. */
@@ -53,7 +53,7 @@ function describeWeatherMarker({ model, cluster, index, point }) {
   return {
     shape: 'pill',
     text: point.markerText,
-    icon: point.icon,
+    icons: [point.icon],
     colors: getTemperatureColors(model, index),
     ...describeOthers(cluster, point.title),
   };
@@ -73,15 +73,15 @@ function describeNoteMarker({ cluster, index, point, isSelected }) {
   };
 }
 
-function describeRouteMarker({ cluster, point, isSelected }) {
-  const { kind, title } = point;
+// The ends carry icons alone, so that they hide little of the route.
+function describeRouteMarker({ cluster, point: { kind, title }, isSelected }) {
   if (kind === 'distance')
     return { shape: 'pill', text: title, colors: DISTANCE_COLORS, label: title, isSmall: true };
-  if (kind === 'finish')
-    return { shape: 'pin', text: title, icon: 'flag', colors: FINISH_COLORS, label: title };
+  if (kind === 'finish') return { shape: 'pin', icons: ['flag'], colors: FINISH_COLORS, label: title };
   // The finish is point 1, and on a loop it lies under the start.
-  const text = includesPoint(cluster, 1) && !isSelected ? 'Start · Finish' : title;
-  return { shape: 'pin', text, icon: 'play', colors: START_COLORS, label: text };
+  return includesPoint(cluster, 1) && !isSelected
+    ? { shape: 'pin', icons: ['play', 'flag'], colors: START_COLORS, label: 'Start and finish' }
+    : { shape: 'pin', icons: ['play'], colors: START_COLORS, label: title };
 }
 
 /**
@@ -101,17 +101,17 @@ export const MARKER_STYLES_BY_TYPE = {
     getDotColor: () => '#A78BFA',
     splitsClusters: true,
   },
-  route: { markerSize: { width: 64, height: 40 }, describeMarker: describeRouteMarker },
+  route: { markerSize: { width: 44, height: 34 }, describeMarker: describeRouteMarker },
 };
 
 /**
  * Returns the size of a marker's body, and that of its frame, which is also its touch target.
  * The coordinate lies `anchorTop` below the top of the frame, at its middle.
  */
-export function measureMarker({ shape, text, icon, badgeText, isSmall }) {
+export function measureMarker({ shape, icons = [], text = '', badgeText, isSmall }) {
   const bodyHeight = isSmall ? 22 : MARKER_BODY_HEIGHT;
-  const contentWidth = estimateTextWidth(text, MARKER_FONT_SIZE) + (icon ? MARKER_ICON_SIZE + 3 : 0);
-  const bodyWidth = Math.max(bodyHeight, Math.ceil(contentWidth) + (icon ? 16 : 12));
+  const contentWidth = estimateTextWidth(text, MARKER_FONT_SIZE) + icons.length * MARKER_ICON_SIZE;
+  const bodyWidth = Math.max(bodyHeight, Math.ceil(contentWidth) + (icons.length > 0 && text ? 19 : 13));
   const height = MARKER_BODY_HEIGHT + 2 * BADGE_OVERHANG;
   return {
     bodyWidth,

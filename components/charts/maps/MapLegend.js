@@ -2,7 +2,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
 import AppText from '../../AppText';
-import { TEMPERATURE_COLORS } from './markerAppearance';
+import Icon from '../../Icon';
+import { FINISH_COLORS, START_COLORS, TEMPERATURE_COLORS } from './markerAppearance';
+
+const ROUTE_ENDS = [
+  { label: 'Start', icon: 'play', colors: START_COLORS },
+  { label: 'Finish', icon: 'flag', colors: FINISH_COLORS },
+];
+
+const RouteLegend = () => (
+  <View style={styles.legend}>
+    {ROUTE_ENDS.map(({ label, icon, colors }) => (
+      <View key={label} style={styles.routeEnd}>
+        <View style={[styles.routeIcon, { backgroundColor: colors.fill }]}>
+          <Icon name={icon} size={10} color={colors.content} />
+        </View>
+        <AppText variant="caption" color="secondaryText">
+          {label}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
 
 const TemperatureLegend = ({ model: { coldest, warmest } }) => {
   if (coldest.temperature === warmest.temperature) return null;
@@ -27,10 +48,17 @@ const TemperatureLegend = ({ model: { coldest, warmest } }) => {
   );
 };
 
+const MapLegend = ({ model }) => {
+  if (model.type === 'route') return <RouteLegend />;
+  return model.type === 'weather' ? <TemperatureLegend model={model} /> : null;
+};
+
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   steps: { flex: 1, flexDirection: 'row', gap: 2 },
   step: { flex: 1, height: 6, borderRadius: 3 },
+  routeEnd: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: spacing.sm },
+  routeIcon: { width: 18, height: 18, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
 });
 
-export default TemperatureLegend;
+export default MapLegend;
