@@ -1,10 +1,18 @@
+import { greatest } from 'd3-array';
+
 import { createValueParser } from '../values';
 
 const IDENTIFIER_NAME_PATTERN =
-  /(^|[^a-z])(id|no|nr|num|number|index|idx|code|key|zip|postcode|phone|epoch|#)\.?$|^(id|index)[^a-z]/i;
+  /(^|[^a-z])(id|no|nr|num|number|idx|code|key|sku|zip|postcode|phone|epoch|#)\.?$|^id[^a-z]|^((row )?index|rank|position|month|day|week|weekday|quarter|hour)$/i;
 const CAMEL_CASE_IDENTIFIER_PATTERN = /[a-z](Id|ID|No|Number|Code|Key)$/;
 const YEAR_NAME_PATTERN = /(^|[^a-z])(year|yr|jahr|ann[eé]e|a[nñ]o)$/i;
 const MIN_SEQUENCE_LENGTH = 10;
+const MIN_FILLED_RATIO = 0.5;
+
+/** Whether the name of `column` marks its values as labels, such as ids, codes or month numbers. */
+export function hasIdentifierName({ name }) {
+  return IDENTIFIER_NAME_PATTERN.test(name) || CAMEL_CASE_IDENTIFIER_PATTERN.test(name);
+}
 
 // A row counter advances exactly as the row index does, up or down.
 function isRowCounter(values, rows) {
@@ -20,8 +28,6 @@ function profileColumn(column, rows) {
   const parseValue = column.type === 'text' ? (cell) => cell.trim() || null : createValueParser(column);
   const values = rows.map(({ cells }) => parseValue(cells[column.index] ?? ''));
   const sampleValues = values.filter((value) => value !== null);
-  const hasIdentifierName =
-    IDENTIFIER_NAME_PATTERN.test(column.name) || CAMEL_CASE_IDENTIFIER_PATTERN.test(column.name);
   const isYear = column.type === 'number' && YEAR_NAME_PATTERN.test(column.name);
   return {
     ...column,
@@ -29,7 +35,8 @@ function profileColumn(column, rows) {
     filledRatio: sampleValues.length / Math.max(1, rows.length),
     distinctCount: new Set(sampleValues).size,
     isYear,
-    isIdentifier: !isYear && (hasIdentifierName || (column.type === 'number' && isRowCounter(values, rows))),
+    isIdentifier:
+      !isYear && (hasIdentifierName(column) || (column.type === 'number' && isRowCounter(values, rows))),
   };
 }
 
@@ -63,11 +70,17 @@ export function findColumnByName(columns, ...patterns) {
 
 /** Returns the column that a reader most likely wants to plot, or undefined. */
 export function findMainValueColumn({ valueColumns }) {
+  const usefulColumns = valueColumns.filter(
+    ({ filledRatio, distinctCount }) => filledRatio > MIN_FILLED_RATIO && distinctCount > 1,
+  );
+  const candidates = usefulColumns.length > 0 ? usefulColumns : valueColumns;
+  // A table with one column per year is read for its latest year.
+  const yearColumns = candidates.filter(({ name }) => /^(19|20)\d\d$/.test(name));
   const namedColumn = findColumnByName(
-    valueColumns,
+    candidates,
     /^close/i,
     /^(total|amount|revenue|sales|value|price)\b/i,
     /close|price|total|amount|temp/i,
   );
-  return namedColumn ?? valueColumns.find(({ filledRatio }) => filledRatio > 0.5) ?? valueColumns[0];
+  return namedColumn ?? greatest(yearColumns, ({ name }) => name) ?? candidates[0];
 }

@@ -43,3 +43,10 @@ export function formatValue(value, valueFormat, precision = valueFormat.precisio
   const paddedDigits = precision === 'compact' ? digits : padDecimals(digits, minDecimalCount);
   return `${value < 0 ? '−' : ''}${prefix}${paddedDigits}${suffix}`;
 }
+
+/** Formats `value` for a label in a plot: without a unit word, and compact if it exceeds `maxLength`. */
+export function formatShortValue(value, valueFormat, maxLength) {
+  const labelFormat = valueFormat.suffix.startsWith(' ') ? { ...valueFormat, suffix: '' } : valueFormat;
+  const text = formatValue(value, labelFormat, 'rounded');
+  return text.length <= maxLength ? text : formatValue(value, labelFormat, 'compact');
+}

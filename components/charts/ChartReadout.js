@@ -20,8 +20,8 @@ const ReadoutItem = ({ label, value, color, columnCount }) => (
 
 /**
  * The figures of one mark: `title` above the large `value`, then `items`, each
- * `{ label, value, color }`, in `columnCount` columns. No text wraps, so the height stays the same
- * while scrubbing. `onShowRows` adds a button.
+ * `{ label, value, color }`, in `columnCount` columns. Without `wrapsTitle` no text wraps, so the
+ * height stays the same while scrubbing. `onShowRows` adds a button.
  */
 const ChartReadout = ({
   title,
@@ -29,12 +29,13 @@ const ChartReadout = ({
   items = [],
   columnCount = 2,
   actionLabel = 'Show rows',
+  wrapsTitle = false,
   onShowRows,
 }) => (
   <View testID="chart-readout" style={styles.readout}>
-    <View style={[styles.header, !value && styles.titleOnlyHeader]}>
+    <View style={[styles.header, !value && !wrapsTitle && styles.titleOnlyHeader]}>
       <View style={styles.texts}>
-        <AppText variant="caption" color="secondaryText" isTabular numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" isTabular numberOfLines={wrapsTitle ? 6 : 1}>
           {title}
         </AppText>
         {value ? (

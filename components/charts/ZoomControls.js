@@ -16,7 +16,7 @@ const ZoomControls = ({ zoom, isVertical = false }) => (
     <IconButton
       icon="remove-circle-outline"
       label="Zoom out"
-      disabled={!zoom.isZoomed}
+      disabled={!(zoom.canZoomOut ?? zoom.isZoomed)}
       onPress={() => zoom.zoomBy(1 / ZOOM_FACTOR)}
     />
     <IconButton icon="scan-outline" label="Reset zoom" disabled={!zoom.isZoomed} onPress={zoom.resetZoom} />

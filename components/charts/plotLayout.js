@@ -38,6 +38,7 @@ export function layOutPlot({
   return {
     width,
     height,
+    hasLabels,
     left,
     right,
     top,

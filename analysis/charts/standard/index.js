@@ -1,5 +1,19 @@
+import { calendarChart } from './calendar';
+import { ganttChart } from './gantt';
+import { multipleChart } from './multiple';
 import { pieChart } from './pie';
+import { rankingChart } from './ranking';
 import { singleChart } from './single';
+import { summaryChart } from './summary';
 import { yearlyChart } from './yearly';
 
-export const STANDARD_DEFINITIONS = [singleChart, pieChart, yearlyChart];
+export const STANDARD_DEFINITIONS = [
+  singleChart,
+  multipleChart,
+  summaryChart,
+  pieChart,
+  rankingChart,
+  yearlyChart,
+  ganttChart,
+  calendarChart,
+];

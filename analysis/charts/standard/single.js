@@ -1,59 +1,98 @@
-import { extent } from 'd3-array';
-
-import { MAX_CHART_POINT_COUNT } from '../../../utils/limits';
-import { NUMERIC_TYPES } from '../chartConfig';
 import { findMainValueColumn } from '../datasetProfile';
-import { describeSkippedRows } from '../notices';
-import { formatValue, getValueFormat } from '../valueFormat';
+import { describeMissingValues } from '../notices';
+import {
+  AGGREGATE_CHOICES,
+  createPeriodOption,
+  EACH_ROW_CHOICE,
+  getAggregateFormat,
+  resolveAggregate,
+} from './aggregates';
+import { buildBarModel, buildBarTable } from './barModel';
+import { findNameColumn, findTimeColumn, findXColumn, listColumnIds } from './columnChoices';
+import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
+import { dropRowsWithoutX, groupRows } from './grouping';
+import { aggregateSeries, buildLineModel } from './lineModel';
+import { buildLineTable } from './lineTable';
+import { AUTO_CHOICE } from './periods';
+import { computeGroupStatistics, listAggregates, measureValues } from './statistics';
 
-function buildChartModel({ config, fields }) {
-  const {
-    xColumnId: x,
-    yColumnIds: [y],
-  } = fields;
-  // Rows without an x value sort last.
-  const pointCount = x.values.includes(null) ? x.values.indexOf(null) : x.values.length;
-  const xValues = x.values.slice(0, pointCount);
-  const yValues = y.values.slice(0, pointCount);
-  const [min, max] = extent(yValues);
-  const title = `${y.column.name} by ${x.column.name}`;
-  if (min === undefined) return { title, emptyMessage: `“${y.column.name}” has no numbers to draw.` };
-
-  const valueFormat = getValueFormat(y.column, config.unit);
-  return {
+async function buildLine(title, x, y, config) {
+  const { xValues, arrays, skippedCount } = dropRowsWithoutX(x, [y.values]);
+  const source = { name: y.column.name, column: y.column, xValues, yValues: arrays[0] };
+  const { missingCount } = await measureValues(source.yValues);
+  const notices = [
+    ...describeMissingValues(skippedCount, x.column),
+    ...describeMissingValues(missingCount, y.column),
+  ];
+  if (xValues.length === 0)
+    return { title, emptyMessage: `“${x.column.name}” has no values. Choose another column.` };
+  return buildLineModel({
     title,
-    summary: `${title}, from ${formatValue(min, valueFormat)} to ${formatValue(max, valueFormat)}.`,
-    notices: describeSkippedRows(x.values.length - pointCount, `without a usable “${x.column.name}”`),
-    isSampled: pointCount > MAX_CHART_POINT_COUNT,
-    valueFormat,
-    xType: x.column.type,
-    series: [{ name: y.column.name, xValues, yValues }],
-  };
+    xColumn: x.column,
+    notices,
+    ...(await aggregateSeries([source], x.column, config)),
+  });
 }
 
-export const singleChart = {
+async function buildBars(title, x, y, config) {
+  const grouping = config.aggregate === 'none' ? null : await groupRows(x);
+  const isAggregated = grouping && (config.aggregate !== 'auto' || grouping.keys.length < x.values.length);
+  const aggregate = isAggregated ? resolveAggregate(config.aggregate, [y.column]) : undefined;
+  const values = aggregate
+    ? await listAggregates(
+        await computeGroupStatistics(grouping.groupIndexes, grouping.keys.length, y.values),
+        aggregate,
+      )
+    : y.values;
+  return buildBarModel({
+    title,
+    dimension: { column: x.column },
+    keys: aggregate ? grouping.keys : x.values,
+    series: [
+      {
+        name: y.column.name,
+        values,
+        valueFormat: getAggregateFormat(aggregate, y.column, config.unit, values),
+      },
+    ],
+    aggregate,
+    notices: describeMissingValues((await measureValues(y.values)).missingCount, y.column),
+  });
+}
+
+function buildChartModel({ config, fields }) {
+  const x = fields.xColumnId;
+  const [y] = fields.yColumnIds;
+  const buildModel = x.column.type === 'text' ? buildBars : buildLine;
+  return buildModel(`${y.column.name} by ${x.column.name}`, x, y, config);
+}
+
+function suggestChart(profile) {
+  if (findTimeColumn(profile)) return { score: 80 };
+  return findNameColumn(profile) && profile.rowCount <= 24 ? { score: 50 } : null;
+}
+
+export const singleChart = defineChart({
   type: 'single',
   label: 'Single',
-  description: 'One series over a column',
+  description: 'One line or set of bars',
   icon: 'trending-up-outline',
-  roles: [
-    { key: 'xColumnId', label: 'X axis', accepts: ['date', ...NUMERIC_TYPES] },
-    { key: 'yColumnIds', label: 'Value', accepts: NUMERIC_TYPES, maxCount: 1 },
+  roles: [X_ROLE, VALUE_ROLE],
+  options: [
+    {
+      key: 'aggregate',
+      label: 'Combine rows',
+      defaultValue: 'auto',
+      choices: [AUTO_CHOICE, EACH_ROW_CHOICE, ...AGGREGATE_CHOICES],
+    },
+    createPeriodOption('xColumnId'),
   ],
-  options: [],
-  getSort: ({ config }) => ({ columnId: config.xColumnId }),
+  getSort: getXSort,
   mapColumns: (profile) => ({
-    xColumnId: (profile.dateColumns[0] ?? profile.columns[0]).id,
-    yColumnIds: [findMainValueColumn(profile)?.id].filter(Boolean),
+    xColumnId: findXColumn(profile).id,
+    yColumnIds: listColumnIds(findMainValueColumn(profile)),
   }),
-  suggestChart: (profile) => (profile.dateColumns.length > 0 ? { score: 70 } : null),
+  suggestChart,
   buildChartModel,
-  buildTable: ({ xType, series: [{ name, xValues, yValues }] }) => ({
-    columns: [
-      { name: 'X', type: xType },
-      { name, type: 'number' },
-    ],
-    rowCount: xValues.length,
-    getRow: (index) => [xValues[index], yValues[index]],
-  }),
-};
+  buildTable: (model) => (model.form === 'bars' ? buildBarTable(model) : buildLineTable(model)),
+});

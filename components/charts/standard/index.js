@@ -1,8 +1,18 @@
-import LineChart from './LineChart';
-import PieChart from './PieChart';
+import BarList, { countBarListPages } from './BarList';
+import CalendarChart, { countCalendarPages } from './CalendarChart';
+import GanttChart, { countGanttPages } from './GanttChart';
+import PieChart, { countPiePages } from './PieChart';
+import SeriesChart, { countSeriesPages } from './SeriesChart';
+import SummaryChart, { countSummaryPages } from './SummaryChart';
+import YearlyChart from './YearlyChart';
 
 export const STANDARD_RENDERERS = {
-  single: { Renderer: LineChart },
-  pie: { Renderer: PieChart },
-  yearly: { Renderer: LineChart },
+  single: { Renderer: SeriesChart, countExportPages: countSeriesPages },
+  multiple: { Renderer: SeriesChart, countExportPages: countSeriesPages },
+  summary: { Renderer: SummaryChart, countExportPages: countSummaryPages },
+  pie: { Renderer: PieChart, countExportPages: countPiePages },
+  ranking: { Renderer: BarList, countExportPages: countBarListPages },
+  yearly: { Renderer: YearlyChart },
+  gantt: { Renderer: GanttChart, countExportPages: countGanttPages },
+  calendar: { Renderer: CalendarChart, countExportPages: countCalendarPages },
 };

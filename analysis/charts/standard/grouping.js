@@ -1,0 +1,117 @@
+import { range } from 'd3-array';
+
+import { DAY_MS } from '../../../utils/formatDate';
+import { formatInteger } from '../../../utils/formatNumber';
+import { choosePeriod, getNextPeriodStart, getPeriodStart } from './periods';
+import { forEachSlice } from './slices';
+import { measureValues } from './statistics';
+
+// Sorting more groups than this would block the interface, and nobody reads that many.
+const MAX_LISTED_GROUP_COUNT = 10_000;
+
+function assignGroups(grouping, values, startIndex, endIndex) {
+  const { keys, groupIndexes, indexesByValue, indexesByIdentity, isDate, getKey, getIdentity } = grouping;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    let value = values[index];
+    if (isDate && value !== null) value -= ((value % DAY_MS) + DAY_MS) % DAY_MS;
+    let groupIndex = indexesByValue.get(value);
+    if (groupIndex === undefined) {
+      const key = getKey(value);
+      const identity = getIdentity(key);
+      groupIndex = indexesByIdentity.get(identity) ?? keys.push(key) - 1;
+      indexesByIdentity.set(identity, groupIndex);
+      indexesByValue.set(value, groupIndex);
+    }
+    groupIndexes[index] = groupIndex;
+  }
+}
+
+async function resolvePeriod({ column, values }, period, maxPeriodCount) {
+  if (column.type !== 'date') return undefined;
+  if (period !== 'auto') return period;
+  const { min, max } = await measureValues(values);
+  return choosePeriod(min, max, maxPeriodCount);
+}
+
+/**
+ * Groups the rows of `field` and returns `{ dimension, keys, groupIndexes }`, with the keys in order
+ * of first appearance. Texts that differ only in case are one group, as they are in a search. Dates
+ * group by `period`; 'auto' chooses one that gives about `maxPeriodCount` groups.
+ */
+export async function groupRows(field, { period: chosenPeriod = 'auto', maxPeriodCount = 16 } = {}) {
+  const { column, values } = field;
+  const period = await resolvePeriod(field, chosenPeriod, maxPeriodCount);
+  const grouping = {
+    keys: [],
+    groupIndexes: new Int32Array(values.length),
+    // The first map spares a repeated value the work of finding its key and identity.
+    indexesByValue: new Map(),
+    indexesByIdentity: new Map(),
+    isDate: column.type === 'date',
+    getKey: (value) => (period && value !== null ? getPeriodStart(period, value) : value),
+    getIdentity: (key) => (column.type === 'text' ? key.toLowerCase() : key),
+  };
+  await forEachSlice(values.length, (startIndex, endIndex) =>
+    assignGroups(grouping, values, startIndex, endIndex),
+  );
+  return { dimension: { column, period }, keys: grouping.keys, groupIndexes: grouping.groupIndexes };
+}
+
+/** Returns `{ keys, groupIndexes }` for the ascending `xValues`, by `period` or else by equal value. */
+export async function groupSortedRows(xValues, period) {
+  const keys = [];
+  const groupIndexes = new Int32Array(xValues.length);
+  let groupEnd = -Infinity;
+  await forEachSlice(xValues.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const x = xValues[index];
+      if (period ? x >= groupEnd : x > groupEnd) {
+        const key = period ? getPeriodStart(period, x) : x;
+        groupEnd = period ? getNextPeriodStart(period, key) : x;
+        keys.push(key);
+      }
+      groupIndexes[index] = keys.length - 1;
+    }
+  });
+  return { keys, groupIndexes };
+}
+
+/** Returns the user's text for a grouping that has too many groups to list, or undefined. */
+export function describeExcessGroups({ dimension, keys }) {
+  if (keys.length <= MAX_LISTED_GROUP_COUNT) return undefined;
+  return `“${dimension.column.name}” has ${formatInteger(keys.length)} different values, and this chart can list ${formatInteger(MAX_LISTED_GROUP_COUNT)}. A ranking shows the largest.`;
+}
+
+/** Returns the indexes of `values` from the largest to the smallest, with nulls last and ties in order. */
+export function sortIndexesDescending(values, indexes = range(values.length)) {
+  const sortValues = values.map((value) => value ?? -Number.MAX_VALUE);
+  return indexes.sort((first, second) => sortValues[second] - sortValues[first] || first - second);
+}
+
+/** Returns the group indexes in reading order: dates and numbers ascending, texts by descending `values`. */
+export function orderGroups({ dimension, keys }, values) {
+  const isText = dimension.column.type === 'text';
+  return sortIndexesDescending(isText ? values : keys.map((key) => (key === null ? null : -key)));
+}
+
+/**
+ * Takes the field `x` and `arrays` of the same rows, sorted by `x` in SQL. Returns
+ * `{ xValues, arrays, skippedCount }` without the rows that have no x.
+ */
+export function dropRowsWithoutX({ column, values }, arrays) {
+  const firstNullIndex = values[values.length - 1] === null ? values.indexOf(null) : values.length;
+  let trimmedArrays = [values, ...arrays];
+  if (firstNullIndex < values.length)
+    trimmedArrays = trimmedArrays.map((array) => array?.slice(0, firstNullIndex));
+  const [xValues] = trimmedArrays;
+  // SQL orders dates with UTC offsets by instant, while an axis shows them as written.
+  if (column.format.hasOffsets && xValues.some((x, index) => x < xValues[index - 1])) {
+    const order = sortIndexesDescending(xValues.map((x) => -x));
+    trimmedArrays = trimmedArrays.map((array) => array && order.map((index) => array[index]));
+  }
+  return {
+    xValues: trimmedArrays[0],
+    arrays: trimmedArrays.slice(1),
+    skippedCount: values.length - firstNullIndex,
+  };
+}

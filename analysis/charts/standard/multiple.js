@@ -1,0 +1,140 @@
+import { formatCount } from '../../../utils/formatNumber';
+import { ALL_TYPES, NUMERIC_TYPES } from '../chartConfig';
+import { findColumnByName, findMainValueColumn } from '../datasetProfile';
+import { describeMissingValues } from '../notices';
+import { AGGREGATE_CHOICES, createPeriodOption, EACH_ROW_CHOICE } from './aggregates';
+import {
+  findCategoryColumn,
+  findTimeColumn,
+  isMostlyUnique,
+  listColumnIds,
+  listComparableColumns,
+  MAX_SERIES_COUNT,
+} from './columnChoices';
+import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
+import { dropRowsWithoutX } from './grouping';
+import { aggregateSeries, buildLineModel } from './lineModel';
+import { buildLineTable } from './lineTable';
+import { AUTO_CHOICE } from './periods';
+import { REBASE_OPTION } from './rebase';
+import { forEachSlice } from './slices';
+import { splitRows } from './splitRows';
+import { measureValues } from './statistics';
+
+async function describeMissingCells(yFields) {
+  const notices = [];
+  for (const { column, values } of yFields) {
+    const { missingCount } = await measureValues(values);
+    if (yFields.length === 1) return describeMissingValues(missingCount, column);
+    if (missingCount > 0)
+      notices.push(`“${column.name}” has no number in ${formatCount(missingCount, 'row')}.`);
+  }
+  return notices;
+}
+
+async function listSplitSources({ column, values }, xValues, { names, seriesIndexes }) {
+  const sources = names.map((name) => ({ name, column, xValues: [], yValues: [] }));
+  await forEachSlice(xValues.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const source = sources[seriesIndexes[index]];
+      source?.xValues.push(xValues[index]);
+      source?.yValues.push(values[index]);
+    }
+  });
+  return sources;
+}
+
+async function buildLines({ title, x, yFields, split, config, notices }) {
+  const sources = split
+    ? await listSplitSources(yFields[0], x.values, split)
+    : yFields.map(({ column, values }) => ({
+        name: column.name,
+        column,
+        xValues: x.values,
+        yValues: values,
+      }));
+  const aggregated = await aggregateSeries(sources, x.column, config);
+  return buildLineModel({ title, xColumn: x.column, isRebased: config.isRebased, notices, ...aggregated });
+}
+
+function buildTitle(xColumn, yFields, group) {
+  const names = yFields.map(({ column }) => column.name);
+  if (group) return `${names[0]} by ${xColumn.name} and ${group.column.name}`;
+  const list =
+    names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}` : names[0];
+  return `${list} by ${xColumn.name}`;
+}
+
+async function buildChartModel({ config, fields }) {
+  const { xColumnId: xField, groupColumnId: group, yColumnIds: chosenFields } = fields;
+  const valueFields = group ? chosenFields.slice(0, 1) : chosenFields;
+  const title = buildTitle(xField.column, valueFields, group);
+  const { xValues, arrays, skippedCount } = dropRowsWithoutX(xField, [
+    group?.values,
+    ...valueFields.map(({ values }) => values),
+  ]);
+  if (xValues.length === 0)
+    return { title, emptyMessage: `“${xField.column.name}” has no values. Choose another column.` };
+
+  const [groupValues, ...yArrays] = arrays;
+  const yFields = valueFields.map(({ column }, index) => ({ column, values: yArrays[index] }));
+  const split = group && (await splitRows({ column: group.column, values: groupValues }, yArrays[0]));
+  const notices = [
+    ...(valueFields.length < chosenFields.length
+      ? ['A split chart draws only the first of the value columns.']
+      : []),
+    ...(split?.notices ?? []),
+    ...describeMissingValues(skippedCount, xField.column),
+    ...(await describeMissingCells(yFields)),
+  ];
+  const input = { title, x: { column: xField.column, values: xValues }, yFields, split, config, notices };
+  const model = await buildLines(input);
+  return { ...model, hiddenSeriesNames: config.hiddenSeriesNames };
+}
+
+function mapColumns(profile) {
+  const timeColumn = findTimeColumn(profile);
+  // Dates that repeat mean one row for each date and group.
+  const groupColumn = timeColumn && !isMostlyUnique(timeColumn) ? findCategoryColumn(profile) : undefined;
+  const valueColumns = groupColumn ? [findMainValueColumn(profile)] : listComparableColumns(profile);
+  return {
+    xColumnId: timeColumn?.id,
+    yColumnIds: listColumnIds(...valueColumns),
+    groupColumnId: groupColumn?.id ?? null,
+  };
+}
+
+function suggestChart(profile, { yColumnIds, groupColumnId }) {
+  // Open, high, low and close are one price, and draw as one thick line.
+  const isQuote = [/^open/i, /^high/i].every((pattern) => findColumnByName(profile.valueColumns, pattern));
+  if (isQuote || !findTimeColumn(profile)) return null;
+  if (groupColumnId) return { score: 55 };
+  return yColumnIds.length > 1 ? { score: 62 } : null;
+}
+
+export const multipleChart = defineChart({
+  type: 'multiple',
+  label: 'Multiple',
+  description: 'Up to six series together',
+  icon: 'analytics-outline',
+  roles: [
+    { ...X_ROLE, accepts: ['date', ...NUMERIC_TYPES] },
+    { ...VALUE_ROLE, label: 'Values', maxCount: MAX_SERIES_COUNT },
+    { key: 'groupColumnId', label: 'Split by', accepts: ALL_TYPES, isOptional: true },
+  ],
+  options: [
+    REBASE_OPTION,
+    {
+      key: 'aggregate',
+      label: 'Combine rows',
+      defaultValue: 'auto',
+      choices: [AUTO_CHOICE, EACH_ROW_CHOICE, ...AGGREGATE_CHOICES],
+    },
+    createPeriodOption('xColumnId'),
+  ],
+  getSort: getXSort,
+  mapColumns,
+  suggestChart,
+  buildChartModel,
+  buildTable: buildLineTable,
+});
