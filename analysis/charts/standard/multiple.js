@@ -1,11 +1,20 @@
 import { formatCount } from '../../../utils/formatNumber';
-import { ALL_TYPES, NUMERIC_TYPES } from '../chartConfig';
+import { ALL_TYPES } from '../chartConfig';
 import { findColumnByName, findMainValueColumn } from '../datasetProfile';
 import { describeMissingValues } from '../notices';
-import { AGGREGATE_CHOICES, createPeriodOption, EACH_ROW_CHOICE } from './aggregates';
+import {
+  AGGREGATE_CHOICES,
+  createPeriodOption,
+  EACH_ROW_CHOICE,
+  getColumnType,
+  isAdditive,
+} from './aggregates';
+import { buildBarTable } from './barModel';
 import {
   findCategoryColumn,
+  findNameColumn,
   findTimeColumn,
+  findXColumn,
   isMostlyUnique,
   listColumnIds,
   listComparableColumns,
@@ -15,11 +24,19 @@ import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
 import { dropRowsWithoutX } from './grouping';
 import { aggregateSeries, buildLineModel } from './lineModel';
 import { buildLineTable } from './lineTable';
+import { buildMultipleBars } from './multipleBars';
 import { AUTO_CHOICE } from './periods';
 import { REBASE_OPTION } from './rebase';
 import { forEachSlice } from './slices';
 import { splitRows } from './splitRows';
 import { measureValues } from './statistics';
+
+const BAR_STYLES = [
+  { value: 'grouped', label: 'Grouped bars' },
+  { value: 'stacked', label: 'Stacked bars' },
+];
+
+const hasTextX = ({ config, columns }) => getColumnType(columns, config.xColumnId) === 'text';
 
 async function describeMissingCells(yFields) {
   const notices = [];
@@ -88,28 +105,38 @@ async function buildChartModel({ config, fields }) {
     ...(await describeMissingCells(yFields)),
   ];
   const input = { title, x: { column: xField.column, values: xValues }, yFields, split, config, notices };
-  const model = await buildLines(input);
-  return { ...model, hiddenSeriesNames: config.hiddenSeriesNames };
+  if (config.style !== 'lines' || xField.column.type === 'text') return buildMultipleBars(input);
+  return { ...(await buildLines(input)), hiddenSeriesNames: config.hiddenSeriesNames };
+}
+
+// Where the values of x repeat, there is a row for each x and group.
+function findSplitColumn(profile, xColumn) {
+  if (isMostlyUnique(xColumn)) return undefined;
+  const categoryColumns = profile.categoryColumns.filter((column) => column !== xColumn);
+  const findWithin = (maxCount) => findCategoryColumn({ categoryColumns }, maxCount);
+  return findWithin(MAX_SERIES_COUNT) ?? findWithin(Infinity);
 }
 
 function mapColumns(profile) {
-  const timeColumn = findTimeColumn(profile);
-  // Dates that repeat mean one row for each date and group.
-  const groupColumn = timeColumn && !isMostlyUnique(timeColumn) ? findCategoryColumn(profile) : undefined;
-  const valueColumns = groupColumn ? [findMainValueColumn(profile)] : listComparableColumns(profile);
+  const xColumn = findXColumn(profile);
+  const splitColumn = findSplitColumn(profile, xColumn);
+  const valueColumns = splitColumn ? [findMainValueColumn(profile)] : listComparableColumns(profile);
+  const isTotal = splitColumn && valueColumns[0] && isAdditive(valueColumns[0]) && xColumn.type === 'date';
+  const defaultStyle = xColumn.type === 'text' ? 'grouped' : 'lines';
   return {
-    xColumnId: timeColumn?.id,
-    yColumnIds: listColumnIds(...valueColumns),
-    groupColumnId: groupColumn?.id ?? null,
+    xColumnId: xColumn.id,
+    yColumnIds: listColumnIds(...valueColumns.filter((column) => column !== xColumn)),
+    groupColumnId: splitColumn?.id ?? null,
+    style: isTotal ? 'stacked' : defaultStyle,
   };
 }
 
 function suggestChart(profile, { yColumnIds, groupColumnId }) {
   // Open, high, low and close are one price, and draw as one thick line.
   const isQuote = [/^open/i, /^high/i].every((pattern) => findColumnByName(profile.valueColumns, pattern));
-  if (isQuote || !findTimeColumn(profile)) return null;
-  if (groupColumnId) return { score: 55 };
-  return yColumnIds.length > 1 ? { score: 62 } : null;
+  if (isQuote || (!groupColumnId && yColumnIds.length < 2)) return null;
+  if (findTimeColumn(profile)) return { score: groupColumnId ? 55 : 62 };
+  return findNameColumn(profile) && profile.rowCount <= 20 ? { score: 60 } : null;
 }
 
 export const multipleChart = defineChart({
@@ -118,12 +145,20 @@ export const multipleChart = defineChart({
   description: 'Up to six series together',
   icon: 'analytics-outline',
   roles: [
-    { ...X_ROLE, accepts: ['date', ...NUMERIC_TYPES] },
+    X_ROLE,
     { ...VALUE_ROLE, label: 'Values', maxCount: MAX_SERIES_COUNT },
     { key: 'groupColumnId', label: 'Split by', accepts: ALL_TYPES, isOptional: true },
   ],
   options: [
-    REBASE_OPTION,
+    {
+      key: 'style',
+      label: 'Draw as',
+      defaultValue: 'lines',
+      choices: [{ value: 'lines', label: 'Lines' }, ...BAR_STYLES],
+      isAvailable: (context) => !hasTextX(context),
+    },
+    { key: 'style', label: 'Draw as', defaultValue: 'lines', choices: BAR_STYLES, isAvailable: hasTextX },
+    { ...REBASE_OPTION, isAvailable: (context) => !hasTextX(context) && context.config.style === 'lines' },
     {
       key: 'aggregate',
       label: 'Combine rows',
@@ -136,5 +171,5 @@ export const multipleChart = defineChart({
   mapColumns,
   suggestChart,
   buildChartModel,
-  buildTable: buildLineTable,
+  buildTable: (model) => (model.form === 'bars' ? buildBarTable(model) : buildLineTable(model)),
 });
