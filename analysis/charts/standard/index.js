@@ -3,6 +3,7 @@ import { ganttChart } from './gantt';
 import { multipleChart } from './multiple';
 import { pieChart } from './pie';
 import { rankingChart } from './ranking';
+import { scatterChart } from './scatter';
 import { singleChart } from './single';
 import { summaryChart } from './summary';
 import { yearlyChart } from './yearly';
@@ -16,4 +17,5 @@ export const STANDARD_DEFINITIONS = [
   yearlyChart,
   ganttChart,
   calendarChart,
+  scatterChart,
 ];

@@ -2,6 +2,7 @@ import BarList, { countBarListPages } from './BarList';
 import CalendarChart, { countCalendarPages } from './CalendarChart';
 import GanttChart, { countGanttPages } from './GanttChart';
 import PieChart, { countPiePages } from './PieChart';
+import ScatterChart from './ScatterChart';
 import SeriesChart, { countSeriesPages } from './SeriesChart';
 import SummaryChart, { countSummaryPages } from './SummaryChart';
 import YearlyChart from './YearlyChart';
@@ -15,4 +16,5 @@ export const STANDARD_RENDERERS = {
   yearly: { Renderer: YearlyChart },
   gantt: { Renderer: GanttChart, countExportPages: countGanttPages },
   calendar: { Renderer: CalendarChart, countExportPages: countCalendarPages },
+  scatter: { Renderer: ScatterChart },
 };
