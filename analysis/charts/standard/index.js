@@ -1,5 +1,6 @@
 import { calendarChart } from './calendar';
 import { ganttChart } from './gantt';
+import { histogramChart } from './histogram';
 import { multipleChart } from './multiple';
 import { pieChart } from './pie';
 import { rankingChart } from './ranking';
@@ -18,4 +19,5 @@ export const STANDARD_DEFINITIONS = [
   ganttChart,
   calendarChart,
   scatterChart,
+  histogramChart,
 ];

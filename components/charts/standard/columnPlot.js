@@ -11,7 +11,7 @@ const VALUE_LABEL_HEIGHT = 16;
 /**
  * Returns the `plot` of `InteractivePlot` for the upright bars of `model`. Key i occupies x from i
  * to i + 1, and the selection is its index. `buildXAxis(min, max)` labels such a range, and
- * `describeKey(index)` gives the readout's `{ title, rows }`. `gapRatio` is the free part of a band.
+ * `describeKey(index)` gives the readout's `{ title, rows }`, and may replace its `value`. `gapRatio` is the free part of a band.
  */
 export function createColumnPlot({ model, theme, buildXAxis, describeKey, gapRatio }) {
   const bandCount = model.series[0].values.length;
@@ -51,8 +51,8 @@ export function createColumnPlot({ model, theme, buildXAxis, describeKey, gapRat
   function describeSelection(selection, width) {
     const index = selection ?? largestIndex;
     return {
-      ...describeKey(index),
       value: formatBarValue(model, index),
+      ...describeKey(index),
       items: listSeriesItems(model, index, theme),
       columnCount: Math.max(2, Math.floor(width / 190)),
     };

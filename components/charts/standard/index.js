@@ -1,6 +1,7 @@
 import BarList, { countBarListPages } from './BarList';
 import CalendarChart, { countCalendarPages } from './CalendarChart';
 import GanttChart, { countGanttPages } from './GanttChart';
+import HistogramChart from './HistogramChart';
 import PieChart, { countPiePages } from './PieChart';
 import ScatterChart from './ScatterChart';
 import SeriesChart, { countSeriesPages } from './SeriesChart';
@@ -17,4 +18,5 @@ export const STANDARD_RENDERERS = {
   gantt: { Renderer: GanttChart, countExportPages: countGanttPages },
   calendar: { Renderer: CalendarChart, countExportPages: countCalendarPages },
   scatter: { Renderer: ScatterChart },
+  histogram: { Renderer: HistogramChart },
 };
