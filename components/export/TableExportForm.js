@@ -48,12 +48,10 @@ const TableExportForm = ({ source, table }) => {
     return { ...errors, selection: isValid ? { ...source, columnIds: narrowedIds, rowRange } : null };
   }, [source, table, columnIds, firstText, lastText]);
 
-  // The inspection reads every row, so it does not compete with the export.
-  const isInspectable = Boolean(selection) && !exportJob.isRunning && !exportJob.finishedJob;
   const inspection = useQuery(
     useCallback(
-      async (options) => (isInspectable ? exports.inspectTable(format, selection, options) : null),
-      [exports, format, selection, isInspectable],
+      async (options) => (selection ? exports.inspectTable(format, selection, options) : null),
+      [exports, format, selection],
     ),
   );
   const findings = inspection.isLoading ? null : inspection.data;
@@ -72,7 +70,11 @@ const TableExportForm = ({ source, table }) => {
         <ExportFooter
           exportJob={exportJob}
           label={`Export ${EXPORT_FORMATS[format].label}`}
-          notice={findings && describeInspection(format, findings)}
+          notice={
+            selection
+              ? findings && describeInspection(format, findings)
+              : 'Correct the columns or rows under Contents.'
+          }
           refusal={inspection.error}
           disabled={!selection}
           onExport={() => exportJob.startExport({ ...selection, kind: 'table', format, name })}
@@ -97,7 +99,7 @@ const TableExportForm = ({ source, table }) => {
           lastError={lastError}
           onChange={handleChange}
         />
-        {selection && <TableExportPreview selection={selection} />}
+        <TableExportPreview selection={selection ?? source} />
       </ScrollContent>
       {exportJob.captureStage}
     </Screen>

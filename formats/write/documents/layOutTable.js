@@ -5,12 +5,13 @@ import { BOLD_WIDTH_FACTOR, measureText } from './wrapText';
 
 // Content widths in em. A column takes its `minWidth`, and up to its `idealWidth` where there is room.
 const MIN_CONTENT_WIDTH = 2;
-const MAX_UNWRAPPED_HEADER_WIDTH = 9;
 const MAX_UNWRAPPED_TEXT_WIDTH = 15;
 const MAX_UNWRAPPED_VALUE_WIDTH = 24;
 const MAX_CONTENT_WIDTH = 60;
 const WIDTH_SLACK = 0.4;
-const MEASURED_ROW_COUNT = 100;
+// A header may wrap, at this share of its width usually onto two lines.
+const WRAPPED_HEADER_SHARE = 0.6;
+const MEASURED_CELL_COUNT = 2_000;
 const MAX_REPEATED_COLUMN_SHARE = 0.25;
 const ROW_NUMBER_INDEX = -1;
 
@@ -34,7 +35,7 @@ function createColumn({ name, type }, index, cellWidth, { fontSize, paddingX }) 
   const maxUnwrappedWidth = type === 'text' ? MAX_UNWRAPPED_TEXT_WIDTH : MAX_UNWRAPPED_VALUE_WIDTH;
   const minWidth = Math.max(
     Math.min(cellWidth, maxUnwrappedWidth),
-    Math.min(headerWidth, MAX_UNWRAPPED_HEADER_WIDTH),
+    Math.min(headerWidth * WRAPPED_HEADER_SHARE, MAX_UNWRAPPED_TEXT_WIDTH),
     Math.min(longestWordWidth, MAX_UNWRAPPED_TEXT_WIDTH),
   );
   return {
@@ -48,7 +49,7 @@ function createColumn({ name, type }, index, cellWidth, { fontSize, paddingX }) 
 
 /** Returns the columns of `table`, each with the `minWidth` and `idealWidth` that it needs in points. */
 export function measureColumns({ columns, rows }, metrics) {
-  const measuredRowCount = Math.min(MEASURED_ROW_COUNT, (20 * MEASURED_ROW_COUNT) / columns.length);
+  const measuredRowCount = MEASURED_CELL_COUNT / columns.length;
   return columns.map((column, index) =>
     createColumn(column, index, measureCells(rows, index, measuredRowCount), metrics),
   );

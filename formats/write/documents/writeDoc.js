@@ -25,7 +25,7 @@ function formatText(text) {
 
 function formatHead({ title, page }) {
   const pageRules = `size:${page.width}pt ${page.height}pt;margin:${PAGE_MARGIN}pt`;
-  const { fontSize, paddingX, paddingY } = TABLE_METRICS;
+  const { fontSize } = TABLE_METRICS;
   return `\ufeff<!DOCTYPE html>
 <html xmlns:w="urn:schemas-microsoft-com:office:word"><head>
 <meta http-equiv="Content-Type" content="text/html; charset=utf-8"><title>${escapeMarkup(title)}</title>
@@ -33,8 +33,8 @@ function formatHead({ title, page }) {
 <style>
 @page{${pageRules}}
 body{font-family:${FONT_STACK};color:#${COLORS.text}}
-table{border-collapse:collapse}
-td,th{font-family:${FONT_STACK};font-size:${fontSize}pt;padding:${paddingY}pt ${paddingX}pt}
+p,td p,th p{margin-top:0pt;margin-bottom:0pt;font-family:${FONT_STACK};font-size:${fontSize}pt}
+td p,th p{margin-left:2pt;margin-right:2pt}
 </style>
 <!--[if gte mso 9]><style>
 @page Section1{${pageRules};mso-page-orientation:${page.isLandscape ? 'landscape' : 'portrait'};mso-footer:footer}
@@ -46,7 +46,7 @@ div.Section1{page:Section1}
 function formatParagraph(block) {
   const { fontSize, spaceBefore, spaceAfter, color, isBold } = TEXT_STYLES[getTextStyleName(block)];
   const emphasis = isBold ? ';font-weight:bold;page-break-after:avoid' : '';
-  return `<p style="margin:${spaceBefore}pt 0 ${spaceAfter}pt;font-family:${FONT_STACK};font-size:${fontSize}pt;color:#${color}${emphasis}">${formatText(block.text)}</p>\n`;
+  return `<p style="margin-top:${spaceBefore}pt;margin-bottom:${spaceAfter}pt;font-size:${fontSize}pt;color:#${color}${emphasis}">${formatText(block.text)}</p>\n`;
 }
 
 function* generateTable(table, readCells) {
@@ -55,9 +55,9 @@ function* generateTable(table, readCells) {
   const widths = columns.map(({ width }) => Math.floor(width * PIXELS_PER_POINT));
   const headerCells = columns.map(
     ({ name }, index) =>
-      `<th width="${widths[index]}"${alignments[index] || ' align="left"'} valign="bottom" bgcolor="#${COLORS.tint}" style="border-bottom:1px solid #${COLORS.primary}">${formatText(name)}</th>`,
+      `<th width="${widths[index]}" valign="bottom" bgcolor="#${COLORS.tint}"><p${alignments[index] || ' align="left"'}>${formatText(name)}</p></th>`,
   );
-  const formatCell = (cell, index) => `<td${alignments[index]}>${formatText(cell)}</td>`;
+  const formatCell = (cell, index) => `<td><p${alignments[index]}>${formatText(cell)}</p></td>`;
   yield `<table width="100%" cellspacing="0" cellpadding="4"><thead><tr>${headerCells.join('')}</tr></thead><tbody>\n`;
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
     const stripe = rowIndex % 2 === 1 ? ` bgcolor="#${COLORS.stripe}"` : '';
@@ -74,7 +74,7 @@ function* generateHtml(layout, onProgress) {
     else yield formatParagraph(block);
   }
   yield `</div><div title="footer" id="footer" style="mso-element:footer">
-<p align="right" style="margin:6pt 0 0;font-family:${FONT_STACK};font-size:8pt;color:#${COLORS.secondaryText}">Page <span style="mso-field-code:PAGE"><sdfield type="PAGE" subtype="RANDOM" format="PAGE">1</sdfield></span></p>
+<p align="right" style="margin-top:6pt;font-size:8pt;color:#${COLORS.secondaryText}">Page <span style="mso-field-code:PAGE"><sdfield type="PAGE" subtype="RANDOM" format="PAGE">1</sdfield></span></p>
 </div></body></html>\n`;
 }
 

@@ -1,8 +1,8 @@
 import { createValueParser } from '../../../analysis/values';
 import { parseDateWithInstant } from '../../../analysis/values/dates';
 import { DAY_MS } from '../../../utils/formatDate';
+import { convertEpochMsToSerial } from '../../dateSerial';
 
-const UNIX_EPOCH_SERIAL = 25_569;
 // Spreadsheets disagree on serials before 1 March 1900, and have none before that year.
 const MIN_DATE_MS = Date.UTC(1900, 2, 1);
 // The General format shows larger integers with an exponent.
@@ -29,7 +29,7 @@ function createDateConverter(column) {
     const epochMs = parseValue(cell);
     if (epochMs === null || epochMs < MIN_DATE_MS) return cell || null;
     return {
-      value: epochMs / DAY_MS + UNIX_EPOCH_SERIAL,
+      value: convertEpochMsToSerial(epochMs),
       format: getDateFormat(epochMs) + getOffsetLiteral(cell, epochMs),
     };
   };
