@@ -4,7 +4,7 @@ import { listRecordFields } from './backupTables';
 const BATCH_BYTE_COUNT = 64 * 1024;
 // Approximates the field names and punctuation around the values of a record.
 const RECORD_OVERHEAD_BYTE_COUNT = 24;
-const JSON_TYPES = ['object', 'array', 'textArray', 'objectArray'];
+const JSON_TYPES = ['object', 'array', 'textArray', 'objectArray', 'exportRequest'];
 
 // Its parameter is `datasetId`: one dataset, or null for the whole database.
 const SCOPE_SQL = `

@@ -13,7 +13,7 @@
 
 const IN_SAVED_DATASET = 'dataset_id IN saved_datasets';
 const IS_WHOLE_DATABASE = '(SELECT scope_dataset_id IS NULL FROM scope)';
-const IS_SAVED_SHEET = `${IN_SAVED_DATASET} AND (${IS_WHOLE_DATABASE} OR table_row_index IS NOT NULL)`;
+const TABLE_SHEETS = 'SELECT dataset_id, sheet_index FROM workbook_sheets WHERE table_row_index IS NOT NULL';
 const HAS_SAVED_OR_NO_DATASET = `(${IN_SAVED_DATASET} OR (dataset_id IS NULL AND ${IS_WHOLE_DATABASE}))`;
 
 const ORIGIN_FIELDS = { origin_id: 'text?', origin_hash: 'text?' };
@@ -85,7 +85,7 @@ export const BACKUP_TABLES = [
     references: { dataset_id: 'datasets' },
     parentFields: ['dataset_id'],
     positionField: 'sheet_index',
-    scopeSql: IS_SAVED_SHEET,
+    scopeSql: `${IN_SAVED_DATASET} AND (${IS_WHOLE_DATABASE} OR table_row_index IS NOT NULL)`,
   },
   {
     name: 'workbook_rows',
@@ -93,7 +93,7 @@ export const BACKUP_TABLES = [
     references: { dataset_id: 'datasets' },
     parentFields: ['dataset_id', 'sheet_index'],
     positionField: 'row_index',
-    scopeSql: `(dataset_id, sheet_index) IN (SELECT dataset_id, sheet_index FROM workbook_sheets WHERE ${IS_SAVED_SHEET})`,
+    scopeSql: `${IN_SAVED_DATASET} AND (${IS_WHOLE_DATABASE} OR (dataset_id, sheet_index) IN (${TABLE_SHEETS}))`,
   },
   {
     name: 'search_filters',
@@ -146,6 +146,7 @@ export const BACKUP_TABLES = [
       created_at: 'timestamp',
     },
     references: { lottery_config_id: 'lottery_configs', result_dataset_id: 'datasets' },
+    uncomparedFields: ['result_dataset_id'],
     scopeSql: IS_WHOLE_DATABASE,
   },
   {
@@ -154,9 +155,9 @@ export const BACKUP_TABLES = [
       id: 'pathSegment',
       dataset_id: 'text?',
       chart_id: 'text?',
-      format: 'text',
+      format: 'exportFormat',
       state: 'exportState',
-      request: 'object',
+      request: 'exportRequest',
       file_name: 'pathSegment',
       file_path: 'exportPath?',
       error: 'text?',

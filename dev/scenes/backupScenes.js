@@ -10,7 +10,7 @@ const LARGE_FILE = {
   name: 'Sensor readings.csv',
   content: [
     'Sample,Reading',
-    ...Array.from({ length: 20_000 }, (_, index) => `${index},${index % 997}`),
+    ...Array.from({ length: 60_000 }, (_, index) => `${index},${index % 997}`),
   ].join('\n'),
 };
 

@@ -1,5 +1,6 @@
 import { CHART_DEFINITIONS } from '../../analysis/charts/registry';
 import { COLUMN_TYPES } from '../../data/columnTypes';
+import { EXPORT_FORMATS } from '../../data/exportFormats';
 import { SOURCE_TYPES } from '../../data/sourceTypes';
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
@@ -9,6 +10,7 @@ export const isObject = (value) => typeof value === 'object' && value !== null &
 const isText = (value) => typeof value === 'string';
 const isPathSegment = (value) => isText(value) && !/^\.{0,2}$|[/\\\0]/.test(value);
 const createChoiceTest = (choices) => (value) => choices.includes(value);
+const isExportFormat = createChoiceTest(Object.keys(EXPORT_FORMATS));
 
 const TESTS_BY_TYPE = {
   text: isText,
@@ -23,6 +25,9 @@ const TESTS_BY_TYPE = {
   columnType: createChoiceTest(Object.keys(COLUMN_TYPES)),
   visibility: createChoiceTest(['visible', 'hidden', 'veryHidden']),
   exportState: createChoiceTest(['pending', 'writing', 'done', 'failed']),
+  exportFormat: isExportFormat,
+  // Exporting again makes `format` the extension of a file name.
+  exportRequest: (value) => isObject(value) && isExportFormat(value.format),
   chartType: (value) => CHART_DEFINITIONS.some(({ type }) => type === value),
   pathSegment: isPathSegment,
   exportPath: (value) =>

@@ -2,7 +2,7 @@ import { utf8toString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { BACKUP_TABLES, findBackupTable } from '../../database/backupTables';
 import { AppError } from '../../utils/AppError';
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { BACKUP_FORMAT_NAME, BACKUP_FORMAT_VERSION, BATCHES_CLOSING, BATCHES_OPENING } from './backupFormat';
 import { isObject, isValidValue } from './fieldTypes';
 
@@ -98,6 +98,6 @@ export async function forEachFileBatch(reader, handleBatch, { signal, onProgress
     if (offset >= reader.size) throw createTruncationError();
     await handleBatch(parseBatch(decodeLine(bytes, lineNumber), lineNumber));
     onProgress?.(offset / reader.size);
-    await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
 }

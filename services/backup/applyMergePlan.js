@@ -16,7 +16,7 @@ function remapReferences(plan, table, values) {
   return remappedValues;
 }
 
-// An export's request repeats the ids of its dataset and of the datasets that its chart compares.
+// An export's request holds the ids of the datasets that its chart compares.
 function remapRequest(plan, request) {
   const remapDatasetId = (key, value) =>
     key === 'datasetId' ? (plan.datasets.get(value)?.targetId ?? value) : value;

@@ -133,6 +133,11 @@ test.each([
     () => editFirstRecord('dataset_rows', { cells: ['a', 1] }),
     /row .* invalid value/,
   ],
+  [
+    'an export of an unknown format',
+    () => editFirstRecord('export_jobs', { request: { format: 'x/../y' } }),
+    /export .* invalid value/,
+  ],
   ['a short row', () => editFirstRecord('dataset_rows', { cells: ['a'] }), /row .* invalid value/],
   [
     'a row at next_row_index',

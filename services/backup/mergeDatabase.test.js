@@ -110,6 +110,23 @@ test('a copied dataset that a chart compares gets a copy of that chart', async (
   });
 });
 
+test('a copied export job compares the copied dataset', async () => {
+  await editFirstRow(prices);
+
+  await mergeContent(context, content);
+
+  const { chart: requestedChart } = JSON.parse((await findCopy('export_jobs')).request);
+  expect(requestedChart.comparedSeries).toEqual([{ datasetId: (await findCopy('datasets')).id }]);
+});
+
+test('a simulation is not repeated when its saved draws are copied', async () => {
+  await editFirstRow(prices);
+
+  await mergeContent(context, content);
+
+  expect((await context.readTables()).simulation_runs).toHaveLength(1);
+});
+
 test.each([
   ['an older', '2020-01-01T00:00:00.000Z', '[{"date":"2024-01-02","price":4.5}]'],
   ['a later', '2030-01-01T00:00:00.000Z', '[]'],
@@ -149,7 +166,6 @@ describe('a dataset that differs in one cell', () => {
     expect(await findCopy('export_jobs')).toMatchObject({
       dataset_id: datasetId,
       chart_id: (await findCopy('charts')).id,
-      request: JSON.stringify({ datasetId }),
       file_path: null,
     });
   });

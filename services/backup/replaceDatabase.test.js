@@ -61,6 +61,32 @@ test('an export that was being written is restored as failed', async () => {
   expect((await target.readTables()).export_jobs).toMatchObject([{ state: 'failed' }]);
 });
 
+test('a restored export whose file is gone can be exported again', async () => {
+  const request = { kind: 'table', format: 'csv', datasetId: records.sales.id };
+  const { id } = await source.services.exports.startExport(request);
+  const { exports } = target.services;
+  await replaceWithContent(target, await saveAsText(source));
+  expect((await exports.listJobs()).find((job) => job.id === id)).toMatchObject({
+    state: 'done',
+    file: null,
+  });
+
+  expect((await exports.retryExport(id)).file).toMatchObject({ mimeType: 'text/csv' });
+});
+
+test('the exported files of replaced data are deleted', async () => {
+  const { sales } = await fillEveryTable(target);
+  const { file } = await target.services.exports.startExport({
+    kind: 'table',
+    format: 'csv',
+    datasetId: sales.id,
+  });
+
+  await replaceWithContent(target, await saveAsText(source));
+
+  expect(target.adapters.fileSystem.getFileInfo(file.uri)).toBeNull();
+});
+
 test('progress rises to 1', async () => {
   await fillEveryTable(target);
   const fractions = [];

@@ -1,6 +1,6 @@
 import { deleteBatch, listBatchRanges, readBatchJson } from '../../database/backupRepository';
 import { BACKUP_TABLES } from '../../database/backupTables';
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 
 async function listAllRanges(executor, datasetId) {
   const rangesByTable = [];
@@ -8,11 +8,11 @@ async function listAllRanges(executor, datasetId) {
   return rangesByTable.flat();
 }
 
-async function forEachRange(ranges, handleRange, { signal, onProgress } = {}) {
+async function processRanges(ranges, handleRange, { signal, onProgress } = {}) {
   for (const [index, range] of ranges.entries()) {
     await handleRange(range);
     onProgress?.((index + 1) / ranges.length);
-    await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
 }
 
@@ -29,7 +29,7 @@ export async function forEachStoredBatch(
 ) {
   const ranges = (await listAllRanges(database, datasetId)).filter(({ parent }) => includesParent(parent));
   const readRange = async (range) => handleBatch(range, await readBatchJson(database, range, datasetId));
-  await forEachRange(ranges, readRange, options);
+  await processRanges(ranges, readRange, options);
 }
 
 /**
@@ -38,5 +38,5 @@ export async function forEachStoredBatch(
  */
 export async function deleteStoredBatches(transaction, options) {
   const ranges = await listAllRanges(transaction, null);
-  await forEachRange(ranges.reverse(), (range) => deleteBatch(transaction, range), options);
+  await processRanges(ranges.reverse(), (range) => deleteBatch(transaction, range), options);
 }

@@ -26,6 +26,7 @@ export async function fillEveryTable(context) {
     config: { groupColumnId: city.id, yColumnIds: [total.id] },
     filter: { conditions: [{ columnId: total.id, operator: 'gt', value: '10' }], text: '' },
   });
+  const request = { kind: 'chart', format: 'jpg', chart: { comparedSeries: [{ datasetId: prices.id }] } };
   const connection = await context.adapters.openConnection();
   await connection.execAsync(`
     INSERT INTO chart_series VALUES ('${chartId}', 0, '${prices.id}', '${day.id}', '${close.id}');
@@ -37,8 +38,8 @@ export async function fillEveryTable(context) {
     INSERT INTO simulation_runs (id, lottery_config_id, draw_count, seed, result_dataset_id, created_at)
     VALUES ('run', 'config', 100, '007', '${prices.id}', '2024-05-01T10:00:00.000Z');
     INSERT INTO export_jobs (id, dataset_id, chart_id, format, state, request, file_name, file_path, created_at)
-    VALUES ('job', '${sales.id}', '${chartId}', 'csv', 'done', '{"datasetId":"${sales.id}"}', 'Sales.csv',
-      'exports/job/Sales.csv', '2024-05-01T10:00:00.000Z');
+    VALUES ('job', '${sales.id}', '${chartId}', 'jpg', 'done', '${JSON.stringify(request)}', 'Sales.jpg',
+      'exports/job/Sales.jpg', '2024-05-01T10:00:00.000Z');
     INSERT INTO price_cache VALUES ('source/FUND', '[{"date":"2024-01-02","price":4.5}]', '2024-05-01T10:00:00.000Z')`);
   return { sales, prices, chart: await context.services.charts.getChart(chartId) };
 }
