@@ -1,7 +1,7 @@
 import { listRecordFields } from './backupTables';
 
 // Keeps the JavaScript work on one batch under the 50 ms that an interface can wait.
-const BATCH_BYTE_COUNT = 64 * 1024;
+const BATCH_BYTE_COUNT = 32 * 1024;
 // Approximates the field names and punctuation around the values of a record.
 const RECORD_OVERHEAD_BYTE_COUNT = 24;
 const JSON_TYPES = ['object', 'array', 'textArray', 'objectArray', 'exportRequest'];

@@ -9,7 +9,7 @@ import { isObject, isValidValue } from './fieldTypes';
 const LINE_FEED = 0x0a;
 const MAX_HEADER_BYTE_COUNT = 4 * 1024;
 const MAX_CLOSING_BYTE_COUNT = 64;
-const SLICE_BYTE_COUNT = 96 * 1024;
+const SLICE_BYTE_COUNT = 48 * 1024;
 const MAX_LINE_BYTE_COUNT = 64 * 1024 * 1024;
 // `\s` also matches a byte order mark.
 const SIGNATURE_PATTERN = new RegExp(

@@ -62,7 +62,7 @@ export async function mergeContent(context, content, options) {
   return context.services.backups.mergeDatabase(await inspectContent(context, content), options);
 }
 
-/** Returns a CSV of `rowCount` rows. About 1,500 of them make one batch of a database file. */
+/** Returns a CSV of `rowCount` rows. About 750 of them make one batch of a database file. */
 export function createSquaresCsv(rowCount) {
   return ['id,square', ...Array.from({ length: rowCount }, (_, index) => `${index},${index ** 2}`)].join(
     '\n',
