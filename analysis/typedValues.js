@@ -48,3 +48,9 @@ export function parseEditedCell(text, column) {
   // `formatCell` would drop the UTC offset that orders the column.
   return { cell: column.format.hasOffsets ? text.trim() : formatCell(value, column), value };
 }
+
+/** Returns the text for which `parseTypedRange` gives exactly `value`: a midnight is written with its time. */
+export function formatExactValue(value, column) {
+  const text = formatCell(value, column);
+  return column.type === 'date' && !text.includes(':') ? `${text} 00:00` : text;
+}

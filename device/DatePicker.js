@@ -1,7 +1,7 @@
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { useTheme } from '../theme';
-import { DAY_MS } from '../utils/formatDate';
+import { DAY_MS, getLocalToday } from '../utils/formatDate';
 
 /** The system's date picker. `value` (or null) and the argument of `onConfirm` are UTC midnights. */
 const DatePicker = ({ isVisible, value, onConfirm, onCancel }) => {
@@ -11,7 +11,7 @@ const DatePicker = ({ isVisible, value, onConfirm, onCancel }) => {
       mode="date"
       timeZoneName="UTC"
       isVisible={isVisible}
-      date={value === null ? undefined : new Date(value)}
+      date={new Date(value ?? getLocalToday())}
       isDarkModeEnabled={isDark}
       themeVariant={isDark ? 'dark' : 'light'}
       onConfirm={(date) => onConfirm(Math.floor(date.getTime() / DAY_MS) * DAY_MS)}

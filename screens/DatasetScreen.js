@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import Button from '../components/Button';
+import ColumnSheet from '../components/columnSheet/ColumnSheet';
 import DatasetActionsMenu from '../components/dataset/DatasetActionsMenu';
 import DatasetFooter from '../components/dataset/DatasetFooter';
 import GoToRowDialog from '../components/dataset/GoToRowDialog';
@@ -20,6 +21,7 @@ const DatasetScreen = ({ navigation, route }) => {
   const [overlay, setOverlay] = useState(null);
   const query = useRowSource(datasetId, view);
   const dataset = query.data?.dataset;
+  const openColumn = dataset?.columns.find(({ id }) => id === overlay?.columnId);
 
   const handlePressRow = useCallback(
     (rowIndex) => navigation.navigate('RowEditor', { datasetId, rowIndex, view }),
@@ -83,7 +85,18 @@ const DatasetScreen = ({ navigation, route }) => {
       <QueryView query={query} loadingMessage="Opening the dataset…">
         {renderRows}
       </QueryView>
-      {dataset && overlay?.name === 'menu' && <DatasetActionsMenu dataset={dataset} onClose={closeOverlay} />}
+      {dataset && overlay?.name === 'menu' && (
+        <DatasetActionsMenu source={query.data} onClose={closeOverlay} />
+      )}
+      {openColumn && (
+        <ColumnSheet
+          dataset={dataset}
+          column={openColumn}
+          sort={view.sort}
+          onSort={handleSort}
+          onClose={closeOverlay}
+        />
+      )}
       {dataset && overlay?.name === 'goToRow' && (
         <GoToRowDialog
           rowCount={dataset.rowCount}

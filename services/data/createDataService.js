@@ -1,4 +1,6 @@
+import { createColumnEditing } from './createColumnEditing';
 import { createRowEditing } from './createRowEditing';
+import { loadColumnProfile } from './loadColumnProfile';
 import { getRowNumber, openRowSource } from './openRowSource';
 import { readRowCells } from './readRecords';
 
@@ -29,7 +31,9 @@ export function createDataService(context) {
 
   return {
     ...createRowEditing(context),
+    ...createColumnEditing(context),
     loadRow,
+    loadColumnProfile: (dataset, column, options) => loadColumnProfile(database, dataset, column, options),
     openRowSource: (dataset, view, options) => openRowSource(services.views, dataset, view, options),
   };
 }

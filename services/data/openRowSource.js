@@ -1,8 +1,9 @@
-import { bisectLeft, range } from 'd3-array';
+import { bisectLeft } from 'd3-array';
 
 import { throwIfAborted } from '../../utils/cancellation';
 import { createLruCache } from '../../utils/createLruCache';
 import { createTaskQueue } from '../../utils/createTaskQueue';
+import { pickEvenly } from '../../utils/pickEvenly';
 import { getBatchRowCount } from '../rowBatches';
 
 const MAX_PAGE_ROW_COUNT = 50;
@@ -12,11 +13,6 @@ const MAX_CACHED_PAGE_COUNT = 12;
 /** Returns the number that the user sees for a row: its rank among `allRowIndexes`, from 1. */
 export function getRowNumber(allRowIndexes, rowIndex) {
   return bisectLeft(allRowIndexes, rowIndex) + 1;
-}
-
-function pickEvenly(items, count) {
-  if (items.length <= count) return items;
-  return range(count).map((step) => items[Math.round((step * (items.length - 1)) / (count - 1))]);
 }
 
 /**

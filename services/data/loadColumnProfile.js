@@ -1,0 +1,76 @@
+import { buildHistogram, summarizeSortedValues } from '../../analysis/columnStatistics';
+import { describeValue } from '../../analysis/describeValue';
+import { formatExactValue } from '../../analysis/typedValues';
+import { createValueParser, formatCell } from '../../analysis/values';
+import { countColumnCells, listFrequentValues, listSortedValues } from '../../database/profileRepository';
+import { throwIfAborted } from '../../utils/cancellation';
+import { DAY_MS } from '../../utils/formatDate';
+import { getExcludedRowIndex } from '../createViewService';
+
+const FREQUENT_VALUE_COUNT = 10;
+
+// A date without a time selects its whole day, which is too much where the column has times.
+function createValueFormatter(column, values) {
+  const hasTimes = column.type === 'date' && values.some((value) => value % DAY_MS !== 0);
+  return (value) => (hasTimes ? formatExactValue : formatCell)(value, column);
+}
+
+function listHistogramBars(column, values) {
+  const formatBound = createValueFormatter(column, values);
+  return buildHistogram(values, column.type === 'date').map(({ start, end, count, min, max }) => ({
+    label: `${describeValue(start, column)} to ${describeValue(end, column)}`,
+    count,
+    condition: count > 0 && {
+      columnId: column.id,
+      operator: 'between',
+      value: formatBound(min),
+      value2: formatBound(max),
+    },
+  }));
+}
+
+function listFrequencyBars(column, records, formatValue) {
+  return records.map(({ cell, count }) => ({
+    label: cell,
+    count,
+    condition: { columnId: column.id, operator: 'eq', value: formatValue(cell) },
+  }));
+}
+
+/**
+ * Returns `{ rowCount, filledCount, emptyCount, mismatchedCount, distinctCount, statistics, isHistogram,
+ * bars }` for `column`, without an excluded totals row. `statistics` is `{ min, max, mean, median, sum }`,
+ * or null for text. A bar is `{ label, count, condition }`, whose condition selects its rows.
+ */
+export async function loadColumnProfile(database, dataset, column, { signal } = {}) {
+  const view = { excludedRowIndex: getExcludedRowIndex(dataset) };
+  const loadFrequentValues = () => listFrequentValues(database, dataset, view, column, FREQUENT_VALUE_COUNT);
+  const { sum, ...counts } = await countColumnCells(database, dataset, view, column);
+  const emptyCount = counts.rowCount - counts.filledCount - counts.mismatchedCount;
+  const profile = { ...counts, emptyCount, distinctCount: 0, statistics: null, isHistogram: false, bars: [] };
+  if (counts.filledCount === 0) return profile;
+  throwIfAborted(signal);
+
+  if (column.type === 'text') {
+    const records = await loadFrequentValues();
+    const bars = listFrequencyBars(column, records, (cell) => cell);
+    return { ...profile, distinctCount: records[0].distinctCount, bars };
+  }
+
+  const values = await listSortedValues(database, dataset, view, column);
+  const { distinctCount, ...orderStatistics } = summarizeSortedValues(values);
+  const summary = {
+    ...profile,
+    distinctCount,
+    statistics: { ...orderStatistics, sum, mean: sum / values.length },
+  };
+  if (distinctCount > FREQUENT_VALUE_COUNT) {
+    return { ...summary, isHistogram: true, bars: listHistogramBars(column, values) };
+  }
+  const parseValue = createValueParser(column);
+  const formatValue = createValueFormatter(column, values);
+  return {
+    ...summary,
+    bars: listFrequencyBars(column, await loadFrequentValues(), (cell) => formatValue(parseValue(cell))),
+  };
+}
