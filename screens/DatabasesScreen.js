@@ -16,7 +16,7 @@ const OVERVIEW_TOPICS = ['datasets', 'charts', 'lottery', 'exports', 'backups'];
 
 function describeLastSave(lastSavedAt, isEmpty) {
   if (lastSavedAt) return `Last saved ${formatLocalDateTime(lastSavedAt)}`;
-  return isEmpty ? 'Nothing to save yet. Import a file, or open a database.' : 'Not saved yet';
+  return isEmpty ? 'Nothing to save yet. Import a file first.' : 'Not saved yet';
 }
 
 const DatabasesScreen = ({ navigation }) => {

@@ -109,3 +109,28 @@ export async function captureDatabaseProgress(app, capture) {
   await app.press('Replace', 'radio');
   await capturePausedWork(app, capture, 'databases-replacing', () => app.press('Replace my data'));
 }
+
+export async function captureDatabaseFailures(app, capture) {
+  await importFiles(app, SALES_FILE);
+  await app.press('Databases', 'tab');
+  await app.press('Save database');
+  await app.waitForText('Database saved');
+  await app.press('Close');
+  // The preview's file system cannot fill up, so the id that each new file needs fails instead.
+  await app.page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+
+  await app.press('Save database');
+  await app.waitForText('out of storage');
+  await capture('databases-save-error');
+  await app.press('Close');
+
+  await app.press(/^Plotsheet .*1 dataset/);
+  await app.press('Replace', 'radio');
+  await app.press('Replace my data');
+  await app.waitForText('out of storage');
+  await capture('databases-replace-error');
+}
