@@ -70,6 +70,10 @@ export async function captureWeatherMap(app, capture) {
   await capture('map-weather-offline-selected');
   await app.press('Full screen');
   await capture('map-weather-full-screen');
+  await app.press('Exit full screen');
+  await app.press('Export chart');
+  await app.getControl('Export JPG').waitFor();
+  await capture('map-weather-export');
 }
 
 export async function captureRouteMap(app, capture) {

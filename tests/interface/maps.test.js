@@ -366,3 +366,34 @@ describe('the list of notes', () => {
     expect(screen.getByRole('button', { name: '2. Bench 2, Text' })).toBeSelected();
   });
 });
+
+describe('an export', () => {
+  // The stand-in's "JPEG" holds the texts of the captured view.
+  async function exportMap(format, { viewCapture }) {
+    await press('Export chart');
+    await press(`Export ${format}`);
+    await screen.findByRole('button', { name: 'Save to a folder' });
+    const images = await Promise.all(viewCapture.captureJpeg.mock.results.map(({ value }) => value));
+    return images.map((bytes) => Buffer.from(bytes).toString());
+  }
+
+  test('draws the grid while the screen shows tiles', async () => {
+    const [imageText] = await exportMap('JPG', await openMap('route', ROUTE_CSV));
+
+    expect(imageText).toMatch(/Total distance.*22°E/s);
+  });
+
+  test('names the places of a weather map, also offline', async () => {
+    const [imageText] = await exportMap('JPG', await openGrid('weather', WEATHER_CSV));
+
+    expect(imageText).toContain('Oslo · 6.3°C\nFog · 6 May 2024, 14:00');
+  });
+
+  test('lists every note over the pages of a PDF', async () => {
+    const csv = createNotesCsv(30, (index) => `${index % 7},${index % 5}`);
+
+    const pageTexts = await exportMap('PDF', await openGrid('note', csv));
+
+    expect(pageTexts.join('\n').match(/Bench \d+/g)).toHaveLength(30);
+  });
+});

@@ -13,6 +13,7 @@ import MapLegend from './MapLegend';
 import { BORDERS_CREDIT } from './MapToolbar';
 import { paginateNotes } from './notePages';
 import NoteRow from './NoteRow';
+import ReadingList from './ReadingList';
 import { useMapScene } from './useMapScene';
 
 const HEIGHT_TO_WIDTH_RATIO = 0.8;
@@ -38,6 +39,7 @@ const StaticMap = ({ model, width }) => {
         <GridDrawing model={model} scene={scene} viewport={viewport} />
       </MapFrame>
       <MapLegend model={model} />
+      {type === 'weather' && <ReadingList model={model} />}
       {showsBorders && canDrawBorders(viewport) && <Caption>{BORDERS_CREDIT}</Caption>}
     </>
   );

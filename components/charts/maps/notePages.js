@@ -1,11 +1,11 @@
 import { sum } from 'd3-array';
 
-// Heights are in points, estimated for an export 480 points wide; a wider one has room to spare.
-const PAGE_HEIGHT = 660;
-const MAP_HEIGHT = 440;
+// Heights are in points, estimated for an export 600 points wide.
+const PAGE_HEIGHT = 830;
+const MAP_HEIGHT = 505;
 const ROW_PADDING = 10;
-const TITLE_LINE = { height: 20, characterCount: 48 };
-const TEXT_LINE = { height: 16, characterCount: 60 };
+const TITLE_LINE = { height: 20, characterCount: 64 };
+const TEXT_LINE = { height: 16, characterCount: 80 };
 const MAX_PAGE_COUNT = 25;
 
 function estimateTextHeight(text, line) {
