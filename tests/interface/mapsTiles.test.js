@@ -1,58 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getChartDefinition } from '../../analysis/charts/registry';
-import { createInitialConfig } from '../../analysis/charts/suggestCharts';
-import { flushUpdates, launchApp, press } from '../support/app';
+import { press } from '../support/app';
+import { createNotesCsv, NOTES_CSV, openGrid, openMap, ROUTE_CSV, WEATHER_CSV } from '../support/mapCharts';
 import { createTestMaps } from '../support/testMaps';
 
 const OFFLINE_NOTICE = 'You are offline. Map tiles need a connection.';
 const IS_ANDROID = Platform.OS === 'android';
 
-const WEATHER_CSV = `City,Latitude,Longitude,Temperature (°C),Condition,Time
-Oslo,59.9,10.7,6.3,Fog,2024-05-06 14:00
-Oslo,59.9,10.7,2.1,Snow,2024-05-06 06:00
-Rome,41.9,12.5,25.7,Sunny,2024-05-06 14:00`;
-const ROUTE_CSV = 'Latitude,Longitude\n10,20\n12,21\n11,24';
-const NOTES_CSV = `Title,Note,Latitude,Longitude
-Mill,Open on <b>Sundays</b>,50,4
-Bridge,Closed,50.001,4.001
-Tower,Steep stairs,51,6`;
-
-function createNotesCsv(noteCount, getCoordinate) {
-  const lines = Array.from(
-    { length: noteCount },
-    (_, index) => `Bench ${index + 1},Text,${getCoordinate(index)}`,
-  );
-  return ['Title,Note,Latitude,Longitude', ...lines].join('\n');
-}
-
-/** Launches the app with one saved map, and shows it in the Charts tab. */
-async function launchWithMap(type, csv, { isOnline = true, adapters: overrides } = {}) {
-  async function prepare({ adapters, services }) {
-    const [{ id: datasetId }] = await services.datasets.listDatasets();
-    const profile = await services.charts.loadProfile(await services.datasets.getDataset(datasetId));
-    const config = createInitialConfig(getChartDefinition(type), profile);
-    await services.charts.saveChart({ datasetId, name: 'My map', type, config });
-    adapters.network.setOnline(isOnline);
-  }
-  const { adapters } = await launchApp({ files: { 'places.csv': csv }, adapters: overrides, prepare });
-  await press('Charts', 'tab');
-  return adapters;
-}
-
-async function openMap(type, csv, options) {
-  const adapters = await launchWithMap(type, csv, options);
-  await press(/^My map, /);
-  await screen.findByTestId(/^(tile|grid)-map$/);
-  const tileMap = screen.queryByTestId('tile-map');
-  if (tileMap) fireEvent(tileMap, 'mapReady');
-  return adapters;
-}
-
-const openGrid = (type, csv) => openMap(type, csv, { isOnline: false });
 const getTileMapProps = () => screen.getByTestId('tile-map').props;
 const listTileMarkers = () => screen.getAllByTestId('tile-marker').map(({ props }) => props);
 const listTileMarkerLabels = () => listTileMarkers().map(({ accessibilityLabel }) => accessibilityLabel);
@@ -63,13 +18,6 @@ function containsCoordinate(region, { latitude, longitude }) {
     Math.abs(latitude - region.latitude) < region.latitudeDelta / 2 &&
     Math.abs(longitude - region.longitude) < region.longitudeDelta / 2
   );
-}
-
-function getGridMarkerLeft(name) {
-  return screen
-    .getByRole('button', { name })
-    .props.style.flat()
-    .findLast((style) => style?.transform).transform[0].translateX;
 }
 
 describe("the phone's map", () => {
@@ -257,143 +205,5 @@ describe('the grid takes over', () => {
     act(() => jest.advanceTimersByTime(60_000));
 
     expect(screen.getByTestId('tile-map')).toBeOnTheScreen();
-  });
-});
-
-describe('the grid', () => {
-  async function performGesture(testId, endValues) {
-    const startValues = testId === 'map-pan' ? { translationX: 0, translationY: 0 } : { scale: 1 };
-    act(() =>
-      fireGestureHandler(getByGestureTestId(testId), [
-        { state: State.BEGAN, ...startValues },
-        { state: State.ACTIVE, ...startValues },
-        { state: State.ACTIVE, ...endValues },
-        { state: State.END, ...endValues },
-      ]),
-    );
-    await flushUpdates();
-  }
-
-  test('moves its markers with a drag', async () => {
-    await openGrid('weather', WEATHER_CSV);
-    const initialLeft = getGridMarkerLeft(/^Rome, /);
-
-    await performGesture('map-pan', { translationX: 40, translationY: 0 });
-
-    expect(getGridMarkerLeft(/^Rome, /)).toBeCloseTo(initialLeft + 40);
-  });
-
-  test('returns to the fitted view on Reset zoom', async () => {
-    await openGrid('weather', WEATHER_CSV);
-    const initialLeft = getGridMarkerLeft(/^Rome, /);
-    await performGesture('map-pan', { translationX: 40, translationY: 0 });
-
-    await press('Reset zoom');
-
-    expect(getGridMarkerLeft(/^Rome, /)).toBeCloseTo(initialLeft);
-  });
-
-  test('clusters again after a pinch', async () => {
-    await openGrid('note', NOTES_CSV);
-
-    await performGesture('map-zoom', { scale: 0.05, focalX: 195, focalY: 160 });
-
-    expect(screen.getByRole('button', { name: '3 notes' })).toBeOnTheScreen();
-  });
-
-  test('draws borders only after the switch is turned on', async () => {
-    await openGrid('weather', WEATHER_CSV);
-    expect(screen.queryByTestId('map-borders')).toBeNull();
-
-    await press('Borders', 'switch');
-
-    expect(screen.getByTestId('map-borders')).toBeOnTheScreen();
-  });
-
-  test('remembers the Borders switch after a restart', async () => {
-    const { settingsStorage } = await openGrid('weather', WEATHER_CSV);
-    await press('Borders', 'switch');
-    screen.unmount();
-
-    await openMap('weather', WEATHER_CSV, { isOnline: false, adapters: { settingsStorage } });
-
-    expect(screen.getByRole('switch', { name: 'Borders' })).toBeChecked();
-  });
-
-  test('draws the thumbnail, also while online', async () => {
-    await launchWithMap('route', ROUTE_CSV);
-
-    expect(await screen.findByTestId('map-line', { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(screen.queryByTestId('tile-map', { includeHiddenElements: true })).toBeNull();
-  });
-});
-
-describe('the list of notes', () => {
-  test('shows markup as text', async () => {
-    await openGrid('note', NOTES_CSV);
-
-    expect(screen.getByText('Open on <b>Sundays</b>')).toBeOnTheScreen();
-  });
-
-  test('selects the pin of a tapped note, even inside a cluster', async () => {
-    await openGrid('note', NOTES_CSV);
-
-    await press('2. Bridge, Closed');
-
-    expect(screen.getByRole('button', { name: 'Pin 2, Bridge, and 1 more nearby' })).toBeSelected();
-  });
-
-  test('turns to the note of a tapped pin', async () => {
-    await openGrid(
-      'note',
-      createNotesCsv(9, (index) => `${Math.floor(index / 3)},${index % 3}`),
-    );
-
-    await press('Pin 8, Bench 8');
-
-    expect(screen.getByRole('button', { name: '8. Bench 8, Text' })).toBeSelected();
-  });
-
-  test('steps through notes at one location with repeated taps', async () => {
-    await openGrid(
-      'note',
-      createNotesCsv(3, () => '50,4'),
-    );
-
-    await press('3 notes');
-    await press(/^Pin 1, /);
-
-    expect(screen.getByRole('button', { name: '2. Bench 2, Text' })).toBeSelected();
-  });
-});
-
-describe('an export', () => {
-  // The stand-in's "JPEG" holds the texts of the captured view.
-  async function exportMap(format, { viewCapture }) {
-    await press('Export chart');
-    await press(`Export ${format}`);
-    await screen.findByRole('button', { name: 'Save to a folder' });
-    const images = await Promise.all(viewCapture.captureJpeg.mock.results.map(({ value }) => value));
-    return images.map((bytes) => Buffer.from(bytes).toString());
-  }
-
-  test('draws the grid while the screen shows tiles', async () => {
-    const [imageText] = await exportMap('JPG', await openMap('route', ROUTE_CSV));
-
-    expect(imageText).toMatch(/Total distance.*22°E/s);
-  });
-
-  test('names the places of a weather map, also offline', async () => {
-    const [imageText] = await exportMap('JPG', await openGrid('weather', WEATHER_CSV));
-
-    expect(imageText).toContain('Oslo · 6.3°C\nFog · 6 May 2024, 14:00');
-  });
-
-  test('lists every note over the pages of a PDF', async () => {
-    const csv = createNotesCsv(30, (index) => `${index % 7},${index % 5}`);
-
-    const pageTexts = await exportMap('PDF', await openGrid('note', csv));
-
-    expect(pageTexts.join('\n').match(/Bench \d+/g)).toHaveLength(30);
   });
 });
