@@ -77,6 +77,13 @@ describe("the phone's map", () => {
     expect(listTileMarkerLabels()).toContain('Start and finish');
   });
 
+  test('leaves out a distance mark that would overlap the one before it', async () => {
+    const lines = Array.from({ length: 500 }, (_, index) => `0,${index / 10}`);
+    await openMap('route', ['Latitude,Longitude', ...lines].join('\n'));
+
+    expect(listTileMarkerLabels()).toEqual(['Start', 'Finish', '1,000 km', '3,000 km']);
+  });
+
   test('clusters notes that are close together', async () => {
     await openMap('note', NOTES_CSV);
 

@@ -76,7 +76,7 @@ function describeNoteMarker({ cluster, index, point, isSelected }) {
 // The ends carry icons alone, so that they hide little of the route.
 function describeRouteMarker({ cluster, point: { kind, title }, isSelected }) {
   if (kind === 'distance')
-    return { shape: 'pill', text: title, colors: DISTANCE_COLORS, label: title, isSmall: true };
+    return { shape: 'pill', text: title, colors: DISTANCE_COLORS, label: title, isDistanceMark: true };
   if (kind === 'finish') return { shape: 'pin', icons: ['flag'], colors: FINISH_COLORS, label: title };
   // The finish is point 1, and on a loop it lies under the start.
   return includesPoint(cluster, 1) && !isSelected
@@ -108,8 +108,8 @@ export const MARKER_STYLES_BY_TYPE = {
  * Returns the size of a marker's body, and that of its frame, which is also its touch target.
  * The coordinate lies `anchorTop` below the top of the frame, at its middle.
  */
-export function measureMarker({ shape, icons = [], text = '', badgeText, isSmall }) {
-  const bodyHeight = isSmall ? 22 : MARKER_BODY_HEIGHT;
+export function measureMarker({ shape, icons = [], text = '', badgeText, isDistanceMark }) {
+  const bodyHeight = isDistanceMark ? 22 : MARKER_BODY_HEIGHT;
   const contentWidth = estimateTextWidth(text, MARKER_FONT_SIZE) + icons.length * MARKER_ICON_SIZE;
   const bodyWidth = Math.max(bodyHeight, Math.ceil(contentWidth) + (icons.length > 0 && text ? 19 : 13));
   const height = MARKER_BODY_HEIGHT + 2 * BADGE_OVERHANG;

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 
 import { clusterCells, groupIntoCells, includesPoint } from '../../../analysis/charts/maps/clusters';
 import { sampleLine } from '../../../analysis/charts/maps/routeLine';
-import { MARKER_STYLES_BY_TYPE } from './markerAppearance';
+import { projectToScreen } from '../../../analysis/charts/maps/viewport';
+import { MARKER_STYLES_BY_TYPE, measureMarker } from './markerAppearance';
 
 // Every marker is a native view and, on Android, a bitmap.
 const MAX_MARKER_COUNT = 60;
@@ -40,6 +41,26 @@ function buildMarker(model, cluster, selectedIndex) {
   };
 }
 
+// A distance mark such as "2,500 km" is wider than the room that its cluster leaves for it.
+function omitOverlappingMarks(markers, viewport) {
+  function hasOverlap(first, second) {
+    const [firstBox, secondBox] = [first, second].map((marker) => ({
+      ...projectToScreen(viewport, marker),
+      ...measureMarker(marker),
+    }));
+    return (
+      Math.abs(firstBox.left - secondBox.left) < (firstBox.bodyWidth + secondBox.bodyWidth) / 2 &&
+      Math.abs(firstBox.top - secondBox.top) < (firstBox.bodyHeight + secondBox.bodyHeight) / 2
+    );
+  }
+  const keptMarkers = [];
+  for (const marker of markers) {
+    if (!marker.isDistanceMark || !keptMarkers.some((kept) => hasOverlap(kept, marker)))
+      keptMarkers.push(marker);
+  }
+  return keptMarkers;
+}
+
 /** Returns what either view draws of `model` in `viewport`: `{ markers, dotGroups, lineIndexes }`. */
 export function useMapScene(model, viewport, selectedIndex = null) {
   const { type, points, line } = model;
@@ -52,8 +73,12 @@ export function useMapScene(model, viewport, selectedIndex = null) {
 
   return {
     markers: useMemo(
-      () => clusters.map((cluster) => buildMarker(model, cluster, selectedIndex)),
-      [model, clusters, selectedIndex],
+      () =>
+        omitOverlappingMarks(
+          clusters.map((cluster) => buildMarker(model, cluster, selectedIndex)),
+          viewport,
+        ),
+      [model, clusters, selectedIndex, viewport],
     ),
     dotGroups: useMemo(() => groupDots(model, cells), [model, cells]),
     lineIndexes: useMemo(() => (line ? sampleLine(line, viewport) : null), [line, viewport]),
