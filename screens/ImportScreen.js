@@ -7,7 +7,7 @@ import { createImportStore } from '../stores/importStore';
 import { formatCount } from '../utils/formatNumber';
 
 const ImportScreen = ({ navigation, route }) => {
-  const { nextRoute = 'Dataset', nextParams } = route.params;
+  const { nextRoute } = route.params;
   const { imports } = useServices();
   const showSnackbar = useSnackbar();
   const [store] = useState(() => createImportStore(route.params.files));
@@ -26,7 +26,7 @@ const ImportScreen = ({ navigation, route }) => {
       imports.discardFile(files[fileIndex]);
       advanceFile(importedIds);
     } else if (importedIds.length === 1) {
-      navigation.replace(nextRoute, { ...nextParams, datasetId: importedIds[0] });
+      navigation.replace(nextRoute, { datasetId: importedIds[0] });
     } else {
       if (importedIds.length > 1) messages.unshift(`Imported ${formatCount(importedIds.length, 'file')}.`);
       navigation.goBack();

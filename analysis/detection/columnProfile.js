@@ -1,14 +1,17 @@
 import { MAX_ROW_COUNT } from '../../utils/limits';
 import { isEmptyMarker } from '../values';
 import { parseCoordinate } from '../values/coordinates';
-import { evaluateDate, splitDate } from '../values/dates';
+import { evaluateDate, parseIsoDay, splitDate } from '../values/dates';
 import { evaluateNumber, isCode, parsePlainNumber, splitNumber } from '../values/numbers';
 
 export const MIN_MATCH_RATIO = 0.9;
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 // With more text cells than this, no dataset has enough rows to reach `MIN_MATCH_RATIO`.
 const MAX_TEXT_COUNT = Math.ceil(MAX_ROW_COUNT * (1 - MIN_MATCH_RATIO));
-const THOUSANDS_PATTERN = /^[-+]?[1-9]\d{0,2}\.\d{3}\s*$/;
+// A quick test that most text fails: a number or a date has a digit, after at most a few words.
+const VALUE_PATTERN =
+  /^(?:[^\d０-９]{0,8}|(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|sep|oct|nov|dec)\D{0,20})[\d０-９]/i;
+const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
 
 /**
  * Returns the counts from which `resolveColumns` chooses a column's type and format. They cover every
@@ -98,19 +101,24 @@ function addPlainNumber(profile, cell) {
   const pointIndex = cell.indexOf('.');
   if (pointIndex === -1) {
     profile.commaCount += 1;
-    if (isCode(cell.trim())) profile.hasCode = true;
+    if (isCode(cell)) profile.hasCode = true;
     return;
   }
   profile.fractionCount += 1;
   profile.separatorExample ??= cell;
-  if (cell.length - pointIndex > 3 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
+  if (cell.length - pointIndex === 4 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
 }
 
 /** Counts the text `cell` in `profile`. */
 export function addCell(profile, cell) {
   if (profile.textCount > profile.maxTextCount) return;
-  if (!Number.isNaN(parsePlainNumber(cell))) {
+  if (parsePlainNumber(cell) !== null) {
     addPlainNumber(profile, cell);
+    return;
+  }
+  if (profile.dateStyle !== null && parseIsoDay(cell) !== null) {
+    profile.filledCount += 1;
+    profile.fixedDateCount += 1;
     return;
   }
   const text = cell.trim();
@@ -119,7 +127,7 @@ export function addCell(profile, cell) {
   const isCoordinate =
     profile.coordinateType !== null && parseCoordinate(text, profile.coordinateType) !== null;
   if (isCoordinate) profile.coordinateCount += 1;
-  const isValue = /\d/.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
+  const isValue = VALUE_PATTERN.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
   if (!isValue && !isCoordinate) profile.textCount += 1;
 }
 

@@ -1,4 +1,4 @@
-import { parsePlainNumber } from './numbers';
+import { parseNumber, parsePlainNumber } from './numbers';
 
 const DECIMAL = '\\d+(?:[.,]\\d+)?';
 const COORDINATE_PATTERN = new RegExp(
@@ -15,9 +15,9 @@ const parseDecimal = (text = '0') => Number(text.replace(',', '.'));
  */
 export function parseCoordinate(cell, type) {
   const plainValue = parsePlainNumber(cell);
-  if (!Number.isNaN(plainValue)) return plainValue;
+  if (plainValue !== null) return plainValue;
   const match = COORDINATE_PATTERN.exec(cell.trim());
-  if (!match) return null;
+  if (!match) return /e/i.test(cell) ? parseNumber(cell) : null;
   const [, prefix, sign, degrees, minutes, seconds, suffix] = match;
   const hemisphere = (prefix ?? suffix ?? '').toUpperCase();
   if (!HEMISPHERES_BY_TYPE[type].includes(hemisphere)) return null;

@@ -1,5 +1,6 @@
 import { formatIsoDate, MONTH_NAMES, SHORT_MONTH_NAMES } from '../../utils/formatDate';
 
+const ZERO = '0'.charCodeAt(0);
 const MINUTE_MS = 60_000;
 // As in Excel, a two-digit year lies between 1950 and 2049.
 const CENTURY_PIVOT = 50;
@@ -73,15 +74,26 @@ export function splitDate(text) {
   return WEEKDAY_PATTERN.test(text) ? splitDate(text.replace(WEEKDAY_PATTERN, '')) : splitNamedDate(text);
 }
 
-function toEpochMs(yearText, monthText, dayText) {
-  const month = +monthText;
-  const day = +dayText;
-  let year = +yearText;
-  if (yearText.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
+function createEpochMs(year, month, day) {
   const isLeapDay = month === 2 && day === 29 && year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
-  const isValid =
-    year >= 1000 && dayText.length <= 2 && day >= 1 && (day <= MONTH_LENGTHS[month - 1] || isLeapDay);
-  return isValid && monthText.length <= 2 ? Date.UTC(year, month - 1, day) : null;
+  const isValid = year >= 1000 && day >= 1 && (day <= MONTH_LENGTHS[month - 1] || isLeapDay);
+  return isValid ? Date.UTC(year, month - 1, day) : null;
+}
+
+/** Returns the integer between two indexes of `text`, or NaN if a character there is no digit. */
+function parseDigits(text, startIndex, endIndex) {
+  let value = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const digit = text.charCodeAt(index) - ZERO;
+    value = digit >= 0 && digit <= 9 ? value * 10 + digit : NaN;
+  }
+  return value;
+}
+
+function toEpochMs(yearText, monthText, dayText) {
+  if (dayText.length > 2 || monthText.length > 2) return null;
+  const century = +yearText < CENTURY_PIVOT ? 2000 : 1900;
+  return createEpochMs(+yearText + (yearText.length === 2 ? century : 0), +monthText, +dayText);
 }
 
 /** Returns the written date and time of a result of `splitDate` as epoch milliseconds, or null. */
@@ -94,8 +106,16 @@ export function evaluateDate({ first, second, third, order, time }, dateOrder) {
   return dayMs === null ? null : dayMs + time.timeMs;
 }
 
+/** Returns the value of `cell` if it is exactly "YYYY-MM-DD", the commonest form, and otherwise null. */
+export function parseIsoDay(cell) {
+  if (cell.length !== 10 || cell[4] !== '-' || cell[7] !== '-') return null;
+  return createEpochMs(parseDigits(cell, 0, 4), parseDigits(cell, 5, 7), parseDigits(cell, 8, 10));
+}
+
 /** Returns the written date and time of `cell` as epoch milliseconds, or null. */
 export function parseDate(cell, dateOrder) {
+  const isoDayMs = parseIsoDay(cell);
+  if (isoDayMs !== null) return isoDayMs;
   const parts = splitDate(cell.trim());
   return parts && evaluateDate(parts, dateOrder);
 }

@@ -70,7 +70,11 @@ export function createStoredValueParser(column) {
 /** Returns `parseRow(cells)`, which gives the row's `parsed_values`. */
 export function createRowParser(columns) {
   const parsers = columns.map(createStoredValueParser);
-  return (cells) => parsers.map((parseValue, index) => parseValue(cells[index]));
+  return (cells) => {
+    const values = new Array(parsers.length);
+    for (let index = 0; index < values.length; index += 1) values[index] = parsers[index](cells[index]);
+    return values;
+  };
 }
 
 /** Returns cell text in the format of `column`, which parses back to the number or date `value`. */

@@ -13,7 +13,10 @@ const DIGITS_PATTERNS = {
 };
 const EXPONENTS_BY_SUFFIX = { k: 3, K: 3, M: 6, B: 9, '%': -2 };
 const CODE_PATTERN = /^(?:0\d{2,}|-?\d{16,})$/;
-const DIGIT_NINE = 57;
+const FULL_WIDTH_DIGIT_PATTERN = /[０-９]/;
+// Up to this many digits, dividing an integer by a power of ten rounds as `Number` does.
+const MAX_EXACT_DIGIT_COUNT = 15;
+const [MINUS, POINT, ZERO] = ['-', '.', '0'].map((character) => character.charCodeAt(0));
 
 /**
  * Splits trimmed `text` into `{ digits, exponent, isNegative, isPercent, currencyPrefix,
@@ -22,7 +25,7 @@ const DIGIT_NINE = 57;
 export function splitNumber(text) {
   const isParenthesized = text[0] === '(' && text.endsWith(')');
   const match = NUMBER_PATTERN.exec(isParenthesized ? text.slice(1, -1).trim() : text);
-  if (!match) return null;
+  if (!match) return FULL_WIDTH_DIGIT_PATTERN.test(text) ? splitNumber(text.normalize('NFKC')) : null;
   const innerSign = match[3];
   if ((innerSign === '(') !== (match[7] === ')')) return null;
   const signs = (isParenthesized ? '(' : '') + (match[1] ?? '') + (innerSign ?? '') + (match[9] ?? '');
@@ -47,20 +50,33 @@ export function evaluateNumber({ digits, exponent, isNegative }, decimalSeparato
   return isNegative ? 0 - value : value;
 }
 
-/** Returns the value of `text` if it is a bare decimal such as "-12.5", and NaN otherwise. */
+/**
+ * Returns the value of `text` if it is a short bare decimal such as "-12.5", and otherwise null. Most
+ * cells are, and in Hermes this loop is twice as fast as `Number` or a regular expression.
+ */
 export function parsePlainNumber(text) {
-  const value = +text;
-  // `+text` also accepts "Infinity", "0x1F" and blank text.
-  const isPlain = value === 0 ? text.includes('0') : value - value === 0;
-  return isPlain && !(text.charCodeAt(1) > DIGIT_NINE || text.charCodeAt(0) <= 32) ? value + 0 : NaN;
+  const { length } = text;
+  const isNegative = text.charCodeAt(0) === MINUS;
+  let digits = 0;
+  let digitCount = 0;
+  let divisor = 0;
+  for (let index = isNegative ? 1 : 0; index < length; index += 1) {
+    const digit = text.charCodeAt(index) - ZERO;
+    if (digit >= 0 && digit <= 9) {
+      digits = digits * 10 + digit;
+      digitCount += 1;
+      divisor *= 10;
+    } else if (digit === POINT - ZERO && divisor === 0) divisor = 1;
+    else return null;
+  }
+  if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return null;
+  return (isNegative ? 0 - digits : digits) / (divisor || 1);
 }
 
 /** Returns the number that `cell` spells, or null. */
 export function parseNumber(cell, decimalSeparator = '.') {
-  if (decimalSeparator === '.' || !cell.includes('.')) {
-    const value = parsePlainNumber(cell);
-    if (!Number.isNaN(value)) return value;
-  }
+  const plainValue = parsePlainNumber(cell);
+  if (plainValue !== null && (decimalSeparator === '.' || !cell.includes('.'))) return plainValue;
   const parts = splitNumber(cell.trim());
   return parts && evaluateNumber(parts, decimalSeparator);
 }

@@ -62,9 +62,9 @@ function* readCsvBatches(reader, { delimiter, hasSeparatorLine, ...textOptions }
     }
 
     const rows = [];
-    for (const cells of result.rows) {
+    for (let position = 0; position < result.rows.length; position += 1, rowIndex += 1) {
+      const cells = result.rows[position];
       if (rowIndex >= 0 && cells.some(isFilledCell)) rows.push({ index: rowIndex, cells });
-      rowIndex += 1;
     }
     yield { ...slice, rows };
   }

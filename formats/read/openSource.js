@@ -74,10 +74,11 @@ export async function openSource(reader, options = {}, signal = undefined) {
   if (binaryKind === 'xls') return openWithSheetJs(reader, 'xls');
   if (binaryKind) throw createKindError(binaryKind);
 
-  const [{ text }] = readTextSlices(reader, { encoding: options.encoding });
+  const [{ text, encoding }] = readTextSlices(reader, { encoding: options.encoding });
+  await yieldToEventLoop(signal);
   const textKind = detectTextKind(text);
-  if (textKind === 'csv') return openCsv(reader, text, options);
-  if (textKind === 'html') return openHtml(reader, options, signal);
+  if (textKind === 'csv') return openCsv(reader, text, { ...options, encoding });
+  if (textKind === 'html') return openHtml(reader, { ...options, encoding }, signal);
   if (textKind === 'xmlSpreadsheet') return openWithSheetJs(reader, 'xls');
   throw createKindError(textKind);
 }

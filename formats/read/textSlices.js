@@ -1,9 +1,9 @@
 import { AppError } from '../../utils/AppError';
 import { removeNulCharacters } from './workbookCells';
 
-const SLICE_BYTE_COUNT = 64 * 1024;
-const SAMPLE_BYTE_COUNT = 2_048;
-const SAMPLE_LEAD_BYTE_COUNT = 256;
+const SLICE_BYTE_COUNT = 32 * 1024;
+const SAMPLE_BYTE_COUNT = 1_024;
+const SAMPLE_LEAD_BYTE_COUNT = 128;
 const MIN_UTF8_CONFIDENCE = 80;
 // chardet gives this score to every encoding that merely does not contradict the bytes.
 const NO_EVIDENCE_CONFIDENCE = 10;

@@ -16,7 +16,7 @@ const getDatasetName = (fileName) => truncateName(fileName.replace(/\.\w{1,5}$/,
 
 function createPreview(plan) {
   const { sample, layout, dataRows } = plan;
-  const formatCells = createCellFormatter(layout);
+  const formatCells = createCellFormatter(layout, plan.source);
   return {
     ...layout,
     encoding: sample.encoding,
@@ -31,7 +31,8 @@ function createPreview(plan) {
 /**
  * A `file` is `{ uri, name }`. `options` override what is detected: `sheetName`, `encoding`,
  * `delimiter`, `startRowIndex`, `hasHeader`, `columnOverrides` by the column's index in the sheet,
- * and `decimalSeparator` and `dateOrder` for the columns that fit several.
+ * and `decimalSeparator` and `dateOrder` for the columns that fit several. `isHidden` leaves the dataset
+ * incomplete, for a caller that stages it.
  */
 export function createImportService({ adapters, database, changes }) {
   const { fileSystem, createId } = adapters;

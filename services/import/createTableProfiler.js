@@ -25,6 +25,12 @@ export function createDataRowTest({ startRowIndex, headerRow }) {
   return ({ index, cells }) => index >= firstDataRowIndex && !(canRepeat && repeatsHeader(cells));
 }
 
+function addTypedCell(profile, cell) {
+  const number = describeNumberCell(cell);
+  if (number) addTypedNumber(profile, number);
+  else addCell(profile, formatWorkbookCell(cell));
+}
+
 /**
  * Follows the rows of a table and resolves its layout: `{ firstColumnIndex, columns, questions,
  * rowCount, repeatedHeaderCount, extraColumnCount }`.
@@ -60,9 +66,8 @@ export function createTableProfiler(plan) {
         if (!isFilledCell(cell)) continue;
         includeColumn(index);
       }
-      const number = typeof cell === 'string' ? null : describeNumberCell(cell);
-      if (number) addTypedNumber(profiles[index], number);
-      else addCell(profiles[index], formatWorkbookCell(cell));
+      if (typeof cell === 'string') addCell(profiles[index], cell);
+      else addTypedCell(profiles[index], cell);
     }
   }
 
@@ -71,9 +76,10 @@ export function createTableProfiler(plan) {
     const dataRows = rows.filter(isDataRow);
     rowCount += dataRows.length;
     checkRowCount(rowCount);
-    repeatedHeaderCount += rows.filter(({ index }) => index > startRowIndex).length;
-    repeatedHeaderCount -= dataRows.filter(({ index }) => index > startRowIndex).length;
-    for (const { cells } of dataRows) addCells(cells);
+    if (dataRows.length < rows.length) {
+      repeatedHeaderCount += rows.filter((row) => row.index > startRowIndex && !isDataRow(row)).length;
+    }
+    dataRows.forEach(({ cells }) => addCells(cells));
     return dataRows;
   }
 

@@ -1,5 +1,5 @@
-import { isTotalsRow } from '../../analysis/detection/isTotalsRow';
-import { createRowParser, isNumericType } from '../../analysis/values';
+import { createTotalsDetector } from '../../analysis/detection/createTotalsDetector';
+import { createRowParser } from '../../analysis/values';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
 import { yieldToEventLoop } from '../../utils/cancellation';
 import { MAX_ROW_COUNT } from '../../utils/limits';
@@ -10,11 +10,14 @@ import { checkRowCount, createDataRowTest, createTableProfiler } from './createT
 const MAX_ESTIMATED_ROW_COUNT = 1.2 * MAX_ROW_COUNT;
 
 /** Returns `formatCells(cells)`, which gives the text of each column of `layout` for a row of the source. */
-export function createCellFormatter({ columns, firstColumnIndex }) {
-  return (cells) =>
-    columns.map(({ index, format }) =>
+export function createCellFormatter({ columns, firstColumnIndex }, { sourceType }) {
+  const canReuseCells = sourceType === 'csv' && firstColumnIndex === 0;
+  return (cells) => {
+    if (canReuseCells && cells.length === columns.length) return cells;
+    return columns.map(({ index, format }) =>
       formatWorkbookCell(cells[firstColumnIndex + index], format.decimalSeparator),
     );
+  };
 }
 
 /** What decides the stored cells and values. The rest of a format only affects how they are shown. */
@@ -41,20 +44,20 @@ async function countRows(plan, signal) {
 /** Reads every row under `layout`, and profiles it too, which shows whether `layout` was right. */
 async function readRows(plan, layout, storeRows, { signal, onProgress }) {
   const profiler = createTableProfiler(plan);
-  const formatCells = createCellFormatter(layout);
+  const formatCells = createCellFormatter(layout, plan.source);
   const parseRow = createRowParser(layout.columns);
-  const numericIndexes = layout.columns.filter(({ type }) => isNumericType(type)).map(({ index }) => index);
   const batchRowCount = getBatchRowCount(layout.columns.length);
-  const totals = { sums: layout.columns.map(({ type }) => (isNumericType(type) ? 0 : NaN)), rowCount: 0 };
+  const totals = createTotalsDetector(layout.columns);
+  let rowCount = 0;
   let hasInvalidBytes = false;
 
-  function convertRow(row) {
-    const cells = formatCells(row.cells);
-    const values = parseRow(cells);
-    for (const index of numericIndexes) totals.sums[index] += values[index];
-    totals.previousRow = totals.lastRow;
-    totals.lastRow = { cells, values, sumColumnIndexes: row.sumColumnIndexes };
-    return [cells, values];
+  function convertRows(rows) {
+    const pairs = rows.map((row) => {
+      const cells = formatCells(row.cells);
+      return [cells, parseRow(cells)];
+    });
+    totals.addRows(rows, pairs);
+    return pairs;
   }
 
   for (const batch of plan.source.readBatches(plan.sheet.index)) {
@@ -62,14 +65,14 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
     let offset = 0;
     do {
       const rows = profiler.addRows(batch.rows.slice(offset, offset + batchRowCount));
-      if (rows.length > 0) await storeRows(totals.rowCount, rows.map(convertRow));
-      totals.rowCount += rows.length;
+      if (rows.length > 0) await storeRows(rowCount, convertRows(rows));
+      rowCount += rows.length;
       offset += batchRowCount;
       await yieldToEventLoop(signal);
     } while (offset < batch.rows.length);
     onProgress?.(batch.progress);
   }
-  return { profiler, hasInvalidBytes, totalsRowIndex: isTotalsRow(totals) ? totals.rowCount - 1 : null };
+  return { profiler, hasInvalidBytes, totalsRowIndex: totals.endsWithTotalsRow() ? rowCount - 1 : null };
 }
 
 /** Asks the questions that the preview did not raise, and returns the options with their answers. */

@@ -70,7 +70,7 @@ export async function storeTable({ database, createId }, plan, name, { signal, o
       rowCount,
       nextRowIndex: rowCount,
       totalsRowIndex,
-      isComplete: true,
+      isComplete: !options.isHidden,
     });
     return { datasetId, layout };
   } catch (error) {

@@ -1,0 +1,48 @@
+// A total and the two rows that it sums.
+const MIN_ROW_COUNT = 3;
+// A written total is often rounded to two decimals.
+const SUM_TOLERANCE = 0.005;
+const RELATIVE_TOLERANCE = 1e-9;
+const LATIN_LABEL_PATTERN =
+  /\b(?:(?:sub|grand)?tota[al]|sum(?:s|ma|me|a|ă)?(?![a-z])|som(?:me|ma|a)?\b|(?:ins)?gesamt|ergebnis|all\b|overall|razem|celkem|spolu|yhteensä|kokku|toplam|i ?alt\b|ukupno|skupaj|jumlah|kopā|viso\b|jumla|kabuuan)|összes|ogółem|łącznie|tổng/i;
+const OTHER_LABEL_PATTERN =
+  /итог|всего|сумм|разом|всього|усього|общо|укупно|σ[υύ]νολο|[合总總小][计計]|[总總]和|^計$|합계|총계|مجموع|جمالي|جمع|סה["״]כ|סך|कुल|योग|মোট|รวม/i;
+
+const isTotalLabel = (cell) => LATIN_LABEL_PATTERN.test(cell) || OTHER_LABEL_PATTERN.test(cell);
+
+/**
+ * Follows a table's rows to tell whether the last one totals those above it. `addRows` takes the
+ * source's rows, whose `sumColumnIndexes` list their SUM formulas, and their `[cells, values]` pairs.
+ */
+export function createTotalsDetector(columns) {
+  const sumsByIndex = new Map(columns.filter(({ type }) => type === 'number').map(({ index }) => [index, 0]));
+  let lastRows = [];
+  let lastPair;
+
+  function addRows(rows, pairs) {
+    lastRows = [...lastRows, ...rows.slice(-MIN_ROW_COUNT)].slice(-MIN_ROW_COUNT);
+    lastPair = pairs[pairs.length - 1];
+    sumsByIndex.forEach((previousSum, index) => {
+      let sum = previousSum;
+      for (let position = 0; position < pairs.length; position += 1) sum += pairs[position][1][index];
+      sumsByIndex.set(index, sum);
+    });
+  }
+
+  function equalsSumAbove(value, index) {
+    if (!value || !sumsByIndex.has(index)) return false;
+    const sumAbove = sumsByIndex.get(index) - value;
+    return Math.abs(sumAbove - value) <= SUM_TOLERANCE + Math.abs(value) * RELATIVE_TOLERANCE;
+  }
+
+  function endsWithTotalsRow() {
+    if (lastRows.length < MIN_ROW_COUNT) return false;
+    const [previousIndexes, lastIndexes] = lastRows.slice(-2).map((row) => row.sumColumnIndexes ?? []);
+    // A column that has the formula in every row sums across, or keeps a running total.
+    if (lastIndexes.some((index) => !previousIndexes.includes(index))) return true;
+    const [cells, values] = lastPair;
+    return cells.some(isTotalLabel) && values.some(equalsSumAbove);
+  }
+
+  return { addRows, endsWithTotalsRow };
+}
