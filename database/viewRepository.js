@@ -8,6 +8,8 @@ import { buildFilterSql } from './filterSql';
 function buildOrderSql(dataset, { sort, excludedRowIndex = null }) {
   const { columns, totalsRowIndex, includesTotalsRow } = dataset;
   const column = columns.find(({ id }) => id === sort.columnId);
+  // An update from a file can remove the column that an open screen sorts by.
+  if (!column) return 'row_index';
   const pinsTotalsRow = totalsRowIndex !== null && totalsRowIndex !== excludedRowIndex && !includesTotalsRow;
   const totalsSql = pinsTotalsRow ? `row_index = ${Number(totalsRowIndex)}, ` : '';
   return `${totalsSql}${getSortKeySql(column)} ${sort.isDescending ? 'DESC' : 'ASC'} NULLS LAST, row_index`;

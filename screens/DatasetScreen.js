@@ -6,6 +6,7 @@ import DatasetActionsMenu from '../components/dataset/DatasetActionsMenu';
 import DatasetFooter from '../components/dataset/DatasetFooter';
 import GoToRowDialog from '../components/dataset/GoToRowDialog';
 import GridToolbar from '../components/dataset/GridToolbar';
+import { useRowJump } from '../components/dataset/useRowJump';
 import EmptyState from '../components/EmptyState';
 import DataGrid from '../components/grid/DataGrid';
 import IconButton from '../components/IconButton';
@@ -17,10 +18,10 @@ import { formatCount } from '../utils/formatNumber';
 const DatasetScreen = ({ navigation, route }) => {
   const { datasetId } = route.params;
   const [view, setView] = useState({});
-  const [jump, setJump] = useState(null);
   const [overlay, setOverlay] = useState(null);
   const query = useRowSource(datasetId, view);
   const dataset = query.data?.dataset;
+  const [jump, setJump] = useRowJump(dataset);
   const openColumn = dataset?.columns.find(({ id }) => id === overlay?.columnId);
 
   const handlePressRow = useCallback(
@@ -80,7 +81,7 @@ const DatasetScreen = ({ navigation, route }) => {
           />
         )
       }
-      footer={dataset && <DatasetFooter datasetId={datasetId} sort={view.sort} />}
+      footer={dataset && <DatasetFooter dataset={dataset} sort={view.sort} />}
     >
       <QueryView query={query} loadingMessage="Opening the dataset…">
         {renderRows}

@@ -50,7 +50,7 @@ const ProfileSheet = ({ dataset, column, sort, footer, onSort, onClose }) => {
 
   // The sheet stays mounted, so that it is there again when the user comes back.
   const handleShowRows = (condition) =>
-    navigation.push('Search', { datasetId: dataset.id, filter: { conditions: [condition], text: '' } });
+    navigation.navigate('Search', { datasetId: dataset.id, filter: { conditions: [condition], text: '' } });
 
   return (
     <BottomSheet

@@ -25,10 +25,13 @@ const TypePreview = ({ column, cells }) => {
       {mismatchedCount > 0 && (
         <Banner
           tone="warning"
-          message={`${formatInteger(mismatchedCount)} of ${formatCount(filledCells.length, 'checked cell')} would not fit. They keep their text, and charts leave them out.`}
+          message={`${formatInteger(mismatchedCount)} of ${formatCount(filledCells.length, 'checked cell')} would be mismatched: kept as text, and left out of charts.`}
         />
       )}
       <View style={styles.examples}>
+        <AppText variant="captionStrong" color="secondaryText">
+          How cells will be read
+        </AppText>
         {pickEvenly([...new Set(filledCells)], EXAMPLE_COUNT).map((cell) => {
           const value = parseValue(cell);
           const text = cell.slice(0, MAX_EXAMPLE_LENGTH);
@@ -54,8 +57,13 @@ const TypePreview = ({ column, cells }) => {
   );
 };
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  examples: { gap: spacing.sm },
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  examples: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
   example: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   reading: { textAlign: 'right' },

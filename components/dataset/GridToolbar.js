@@ -6,7 +6,6 @@ import { MIN_TARGET_SIZE } from '../../theme/tokens';
 import AppText from '../AppText';
 import ChartSuggestions from '../charts/ChartSuggestions';
 import Icon from '../Icon';
-import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 
 // On a shorter screen the suggestions start collapsed, which leaves the grid its room.
@@ -56,7 +55,14 @@ const GridToolbar = ({ dataset, sort, isSorting, onClearSort, onGoToRow }) => {
         {sortColumn && (
           <SortChip column={sortColumn} sort={sort} isSorting={isSorting} onClear={onClearSort} />
         )}
-        <IconButton icon="locate-outline" size={22} label="Go to row" onPress={onGoToRow} />
+        <Touchable aria-label="Go to row" onPress={onGoToRow} style={styles.goToRow}>
+          <Icon name="locate-outline" color="primary" />
+          {!sortColumn && (
+            <AppText variant="label" color="primary" maxFontSizeMultiplier={1.2}>
+              Go to row
+            </AppText>
+          )}
+        </Touchable>
       </View>
       {isExpanded && <ChartSuggestions dataset={dataset} style={styles.suggestions} />}
     </View>
@@ -72,6 +78,13 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: MIN_TARGET_SIZE,
+  },
+  goToRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.md,
   },
   shrinking: { flexShrink: 1 },
   sortTarget: { maxWidth: '36%', minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },

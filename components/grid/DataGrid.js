@@ -1,21 +1,21 @@
 import { range } from 'd3-array';
-import { memo, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { memo, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { Animated, View } from 'react-native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme';
 import ErrorBanner from '../ErrorBanner';
 import FastScroller from './FastScroller';
 import GridHeader from './GridHeader';
-import { getColumnRange, getRowRange, getWindowRowCount, layOutColumns, ROW_HEIGHT } from './gridLayout';
+import { getRowRange, getWindowRowCount, ROW_HEIGHT } from './gridLayout';
 import GridRow from './GridRow';
+import OverflowShadow from './OverflowShadow';
 import RowNumber from './RowNumber';
+import { useColumnWindow } from './useColumnWindow';
 import { useRowPages } from './useRowPages';
 import { useRowWindow } from './useRowWindow';
 import { useScrollValue } from './useScrollValue';
 
-// Less than the columns' overscan, so that the drawn columns always cover the viewport.
-const SCROLL_X_STEP = 80;
 // Rows that stay visible above the row of a jump.
 const JUMP_CONTEXT_ROW_COUNT = 2;
 
@@ -23,34 +23,27 @@ const JUMP_CONTEXT_ROW_COUNT = 2;
  * A virtualized table over `source`, from `services.data.openRowSource`, with a pinned header and
  * pinned row numbers. It scrolls to each new `jump`, `{ rowNumber }`, and highlights that row.
  */
-const DataGrid = ({ source, jump, headerHint, onPressRow, onPressColumn }) => {
+const DataGrid = ({ source, jump, revealedColumnId, headerHint, onPressRow, onPressColumn }) => {
   const styles = useStyles();
   const { dataset, view, rowCount } = source;
-  const windowSize = useWindowDimensions();
   const [gridSize, handleGridLayout] = useLayoutSize();
   const [bodySize, handleBodyLayout] = useLayoutSize();
-  const viewportWidth = gridSize?.width ?? windowSize.width;
+  const viewportWidth = gridSize?.width ?? 0;
   const viewportHeight = bodySize?.height ?? 0;
 
-  const [steppedX, setSteppedX] = useState(0);
-  const [scrollX, handleScrollX] = useScrollValue('x', (x) =>
-    setSteppedX(Math.round(x / SCROLL_X_STEP) * SCROLL_X_STEP),
-  );
-  const layout = useMemo(
-    () => layOutColumns(source, viewportWidth, windowSize.fontScale),
-    [source, viewportWidth, windowSize.fontScale],
-  );
-  const [firstColumn, endColumn] = getColumnRange(layout, steppedX, viewportWidth);
-  const columns = useMemo(
-    () => layout.columns.slice(firstColumn, endColumn),
-    [layout, firstColumn, endColumn],
-  );
+  const {
+    scrollViewRef: horizontalRef,
+    layout,
+    columns,
+    scrollX,
+    handleScroll: handleScrollX,
+  } = useColumnWindow(source, viewportWidth, revealedColumnId);
   const pinnedStyle = useMemo(
     () => ({ width: layout.numberWidth, transform: [{ translateX: scrollX }] }),
     [layout, scrollX],
   );
 
-  const { scrollViewRef, ...rowWindow } = useRowWindow(rowCount, viewportHeight);
+  const { scrollViewRef: verticalRef, ...rowWindow } = useRowWindow(rowCount, viewportHeight);
   const [scrollY, handleScrollY] = useScrollValue('y', rowWindow.handleScroll);
   const [start, end] = getRowRange(rowWindow.topPosition, viewportHeight, rowCount);
   const { getRow, error, reload } = useRowPages(source, start, end);
@@ -78,7 +71,9 @@ const DataGrid = ({ source, jump, headerHint, onPressRow, onPressColumn }) => {
     <View onLayout={handleGridLayout} style={styles.grid}>
       <ErrorBanner error={error} onRetry={reload} />
       <Animated.ScrollView
+        ref={horizontalRef}
         horizontal
+        scrollsToTop={false}
         testID="grid-columns"
         bounces={false}
         overScrollMode="never"
@@ -96,7 +91,8 @@ const DataGrid = ({ source, jump, headerHint, onPressRow, onPressColumn }) => {
           />
           <View onLayout={handleBodyLayout} style={styles.body}>
             <Animated.ScrollView
-              ref={scrollViewRef}
+              ref={verticalRef}
+              scrollsToTop={rowWindow.windowStart === 0}
               testID="grid-rows"
               nestedScrollEnabled
               showsVerticalScrollIndicator={false}
@@ -126,6 +122,7 @@ const DataGrid = ({ source, jump, headerHint, onPressRow, onPressColumn }) => {
           </View>
         </View>
       </Animated.ScrollView>
+      {gridSize && <OverflowShadow scrollX={scrollX} maxScrollX={layout.width - viewportWidth} />}
       {bodySize && rowCount * ROW_HEIGHT > 2 * viewportHeight && (
         <FastScroller rowWindow={rowWindow} rowCount={rowCount} scrollY={scrollY} height={viewportHeight} />
       )}

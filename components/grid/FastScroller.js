@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 
 import { createThemedStyles, selectStyles } from '../../theme';
@@ -20,11 +20,15 @@ const FastScroller = ({ rowWindow, rowCount, scrollY, height }) => {
   const { windowStart, topPosition, maxPosition, scrollToPosition } = rowWindow;
   const [drag, setDrag] = useState(null);
   const travel = Math.max(1, height - THUMB_HEIGHT);
-  const translateY = scrollY.interpolate({
-    inputRange: [-windowStart * ROW_HEIGHT, (maxPosition - windowStart) * ROW_HEIGHT],
-    outputRange: [0, travel],
-    extrapolate: 'clamp',
-  });
+  const translateY = useMemo(
+    () =>
+      scrollY.interpolate({
+        inputRange: [-windowStart * ROW_HEIGHT, (maxPosition - windowStart) * ROW_HEIGHT],
+        outputRange: [0, travel],
+        extrapolate: 'clamp',
+      }),
+    [scrollY, windowStart, maxPosition, travel],
+  );
   const positionText = `${formatInteger(topPosition + 1)} of ${formatInteger(rowCount)}`;
 
   function handleAccessibilityAction({ nativeEvent }) {
@@ -70,10 +74,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     width: MIN_TARGET_SIZE,
     height: THUMB_HEIGHT,
     alignItems: 'flex-end',
-    padding: 3,
+    padding: 2,
     userSelect: 'none',
   },
-  handle: { flex: 1, width: 6, borderRadius: 3, backgroundColor: colors.primary, opacity: 0.7 },
+  handle: { flex: 1, width: 5, borderRadius: 3, backgroundColor: colors.primary, opacity: 0.7 },
   dragged: { width: 10, borderRadius: 5, opacity: 1 },
   bubble: {
     paddingHorizontal: spacing.md,

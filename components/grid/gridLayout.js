@@ -2,6 +2,7 @@ import { bisectRight } from 'd3-array';
 
 import { COLUMN_TYPES } from '../../data/columnTypes';
 import { MIN_TARGET_SIZE } from '../../theme/tokens';
+import { clampNumber } from '../../utils/clampNumber';
 import { formatInteger } from '../../utils/formatNumber';
 import { measureColumnWidth } from '../PreviewTable';
 
@@ -23,14 +24,12 @@ const NUMBER_PADDING = 18;
 const MIN_NUMBER_WIDTH = 36;
 const SORT_ICON_WIDTH = 10;
 
-export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
-
 /**
  * Returns `{ numberWidth, columns, lefts, width }`: the width of the row numbers, each column with its
  * `left` and `width`, and the total. Columns fit `sampleCells`, and stretch to fill `viewportWidth`.
  */
 export function layOutColumns({ dataset, sampleCells }, viewportWidth, fontScale) {
-  const scale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   const digitsWidth = formatInteger(dataset.rowCount).length * DIGIT_WIDTH * scale;
   const numberWidth = Math.max(MIN_NUMBER_WIDTH, Math.ceil(digitsWidth) + NUMBER_PADDING);
   const widths = dataset.columns.map(({ name, type, index }) => {
@@ -80,5 +79,5 @@ export function getWindowStart(position, windowStart, rowCount) {
   const maxStart = rowCount - getWindowRowCount(rowCount);
   const offset = position - windowStart;
   const isInside = offset >= WINDOW_EDGE_ROW_COUNT && offset <= WINDOW_ROW_COUNT - WINDOW_EDGE_ROW_COUNT;
-  return clamp(isInside ? windowStart : Math.floor(position) - WINDOW_ROW_COUNT / 2, 0, maxStart);
+  return clampNumber(isInside ? windowStart : Math.floor(position) - WINDOW_ROW_COUNT / 2, 0, maxStart);
 }

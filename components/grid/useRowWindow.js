@@ -1,6 +1,10 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
-import { clamp, getWindowStart, ROW_HEIGHT, snapPosition } from './gridLayout';
+import { clampNumber } from '../../utils/clampNumber';
+import { getWindowStart, ROW_HEIGHT, snapPosition } from './gridLayout';
+
+// Far more than one frame of scrolling covers, and far less than the window moves by.
+const MAX_OFFSET_DRIFT = 1_000 * ROW_HEIGHT;
 
 /**
  * Scrolls a table of `rowCount` rows through a scroll view that holds only a window of them.
@@ -8,6 +12,7 @@ import { clamp, getWindowStart, ROW_HEIGHT, snapPosition } from './gridLayout';
  */
 export function useRowWindow(rowCount, viewportHeight) {
   const scrollViewRef = useRef(null);
+  const pendingOffsetRef = useRef(null);
   const [{ windowStart, jump }, setWindow] = useState({ windowStart: 0, jump: null });
   const [topPosition, setTopPosition] = useState(0);
   const maxPosition = Math.max(0, rowCount - viewportHeight / ROW_HEIGHT);
@@ -17,19 +22,30 @@ export function useRowWindow(rowCount, viewportHeight) {
     if (jump) scrollViewRef.current?.scrollTo({ y: jump.offset, animated: false });
   }, [jump]);
 
-  function scrollToPosition(requestedPosition) {
-    const position = clamp(requestedPosition, 0, maxPosition);
-    const nextStart = getWindowStart(position, windowStart, rowCount);
-    setWindow({ windowStart: nextStart, jump: { offset: (position - nextStart) * ROW_HEIGHT } });
-    setTopPosition(snapPosition(position));
-  }
-
-  function handleScroll(offset) {
-    const position = windowStart + offset / ROW_HEIGHT;
-    if (getWindowStart(position, windowStart, rowCount) === windowStart)
+  const scrollToPosition = useCallback(
+    (requestedPosition) => {
+      const position = clampNumber(requestedPosition, 0, maxPosition);
+      const nextStart = getWindowStart(position, windowStart, rowCount);
+      const offset = (position - nextStart) * ROW_HEIGHT;
+      pendingOffsetRef.current = nextStart === windowStart ? null : offset;
+      setWindow({ windowStart: nextStart, jump: { offset } });
       setTopPosition(snapPosition(position));
-    else scrollToPosition(position);
-  }
+    },
+    [maxPosition, rowCount, windowStart],
+  );
+
+  const handleScroll = useCallback(
+    (offset) => {
+      // Events that were in flight when the window moved still carry offsets into the old one.
+      if (Math.abs(offset - (pendingOffsetRef.current ?? offset)) > MAX_OFFSET_DRIFT) return;
+      pendingOffsetRef.current = null;
+      const position = windowStart + offset / ROW_HEIGHT;
+      if (getWindowStart(position, windowStart, rowCount) === windowStart)
+        setTopPosition(snapPosition(position));
+      else scrollToPosition(position);
+    },
+    [rowCount, scrollToPosition, windowStart],
+  );
 
   return { scrollViewRef, windowStart, topPosition, maxPosition, scrollToPosition, handleScroll };
 }

@@ -3,7 +3,8 @@ import { Animated } from 'react-native';
 
 /**
  * Returns `[value, handleScroll]` for an `Animated.ScrollView`. `value` follows its offset along `axis`
- * on the native thread, and `onOffset(offset)` hears of it in JavaScript.
+ * on the native thread, and `onOffset(offset)` reports it in JavaScript. Memoize
+ * `onOffset`, or every render attaches the native event again.
  */
 export function useScrollValue(axis, onOffset) {
   const [value] = useState(() => new Animated.Value(0));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '../../hooks/contexts';
@@ -14,10 +14,8 @@ import DiscardGuard from '../DiscardGuard';
 import ErrorBanner from '../ErrorBanner';
 import IconButton from '../IconButton';
 import Screen from '../Screen';
-import { checkEditedCell } from './CellField';
 import CellFieldList from './CellFieldList';
-
-const NO_EDITS = new Map();
+import { useRowEdits } from './useRowEdits';
 
 /**
  * Edits `row`, from `services.data.loadRow`. `onOpenRow(rowIndex)` moves to another row, or to a new
@@ -26,37 +24,24 @@ const NO_EDITS = new Map();
 const RowForm = ({ row, isBusy, isClosing, onOpenRow, onClose }) => {
   const navigation = useNavigation();
   const { data } = useServices();
-  const { id: datasetId, name: datasetName, columns } = row.dataset;
+  const { id: datasetId, name: datasetName } = row.dataset;
   const { announceEdit } = useEditSnackbar(datasetId);
   const task = useTask();
   const listRef = useRef(null);
-  const [edits, setEdits] = useState(NO_EDITS);
-  const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  const { edits, hasChanges, invalidColumn, editCell, markSaved } = useRowEdits(row);
+  const [refusedEdits, setRefusedEdits] = useState(null);
   const [pendingMove, setPendingMove] = useState(null);
 
   const isNew = row.index === undefined;
   const title = isNew ? 'New row' : `Row ${formatInteger(row.number)}`;
   const isLocked = isBusy || isClosing || task.isRunning;
-  const invalidColumn = columns.find(
-    (column) => edits.has(column.id) && checkEditedCell(edits.get(column.id), column).error,
-  );
-
-  const handleEdit = useCallback((columnId, text) => {
-    setHasTriedSaving(false);
-    setEdits((current) => {
-      const next = new Map(current);
-      if (text === undefined) next.delete(columnId);
-      else next.set(columnId, text);
-      return next;
-    });
-  }, []);
 
   async function storeEdits() {
-    if (edits.size === 0) return row.index;
+    if (!hasChanges) return row.index;
     const rowIndex = await (isNew
       ? data.addRow(datasetId, edits)
       : data.updateRow(datasetId, row.index, edits));
-    setEdits(NO_EDITS);
+    markSaved();
     announceEdit(isNew ? 'Row added' : `${title} saved`);
     return rowIndex;
   }
@@ -64,9 +49,12 @@ const RowForm = ({ row, isBusy, isClosing, onOpenRow, onClose }) => {
   // `onSaved(rowIndex)` runs only if the edits are valid and stored.
   function saveRow(onSaved) {
     Keyboard.dismiss();
-    setHasTriedSaving(true);
-    if (invalidColumn) listRef.current.scrollToColumn(invalidColumn.index);
-    else task.run(async () => onSaved(await storeEdits()));
+    if (invalidColumn) {
+      setRefusedEdits(edits);
+      listRef.current.scrollToColumn(invalidColumn.index);
+      return;
+    }
+    task.run(async () => onSaved(await storeEdits()));
   }
 
   function handleWorkbookSaved(rowIndex) {
@@ -81,7 +69,7 @@ const RowForm = ({ row, isBusy, isClosing, onOpenRow, onClose }) => {
       onClose();
     });
 
-  const moveToRow = (rowIndex) => (edits.size > 0 ? setPendingMove({ rowIndex }) : onOpenRow(rowIndex));
+  const moveToRow = (rowIndex) => (hasChanges ? setPendingMove({ rowIndex }) : onOpenRow(rowIndex));
 
   const renderMoveButton = (label, icon, rowIndex) => (
     <IconButton
@@ -113,10 +101,10 @@ const RowForm = ({ row, isBusy, isClosing, onOpenRow, onClose }) => {
     </ButtonRow>
   );
 
-  const isSaveDisabled = isLocked || (isNew && edits.size === 0);
+  const isSaveDisabled = isLocked || (isNew && !hasChanges);
   const footer = (
     <>
-      {hasTriedSaving && invalidColumn && (
+      {refusedEdits === edits && (
         <Banner tone="error" message={`Correct “${invalidColumn.name}” before saving.`} />
       )}
       <ErrorBanner error={task.error} />
@@ -150,10 +138,10 @@ const RowForm = ({ row, isBusy, isClosing, onOpenRow, onClose }) => {
         ref={listRef}
         row={row}
         edits={edits}
-        footer={isNew ? null : rowActions}
-        onEdit={handleEdit}
+        actions={isNew ? null : rowActions}
+        onEdit={editCell}
       />
-      <DiscardGuard hasChanges={edits.size > 0 && !isClosing} />
+      <DiscardGuard hasChanges={hasChanges && !isClosing} />
       {pendingMove && (
         <ActionSheet
           title={`${title} has unsaved changes`}

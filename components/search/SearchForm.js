@@ -1,9 +1,10 @@
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { describeCondition } from '../../analysis/describeFilter';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../analysis/filters';
 import { createThemedStyles } from '../../theme';
-import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../theme/tokens';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import IconButton from '../IconButton';
@@ -15,11 +16,16 @@ const MAX_CONDITION_COUNT = 12;
 /** The text search, a chip per condition and the open condition's editor. `form` is from `useSearchForm`. */
 const SearchForm = ({ columns, form }) => {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const [isValueFocused, setIsValueFocused] = useState(false);
   const { entries, openIndex } = form;
   const openEntry = entries[openIndex];
   const canAddCondition = entries.length < MAX_CONDITION_COUNT && (!openEntry || openEntry.condition);
   return (
     <ScrollView
+      ref={scrollViewRef}
+      // The keyboard shrinks the panel, and iOS does not scroll to the focused field by itself.
+      onLayout={() => isValueFocused && scrollViewRef.current.scrollToEnd({ animated: false })}
       keyboardShouldPersistTaps="handled"
       style={styles.panel}
       contentContainerStyle={styles.content}
@@ -32,10 +38,11 @@ const SearchForm = ({ columns, form }) => {
       <View style={styles.conditions}>
         <View style={styles.chips}>
           <ChipRow isWrapped>
-            {entries.map(({ column, condition, isInvalid }, index) => (
+            {entries.map(({ condition, isInvalid }, index) => (
               <Chip
                 key={index}
-                label={condition ? describeCondition(columns, condition) : `${column.name} …`}
+                label={condition ? describeCondition(columns, condition) : 'New condition'}
+                style={styles.chip}
                 icon={isInvalid ? 'alert-circle' : `chevron-${index === openIndex ? 'up' : 'down'}`}
                 isSelected={index === openIndex}
                 accessibilityHint="Shows or hides the fields of this condition"
@@ -64,7 +71,11 @@ const SearchForm = ({ columns, form }) => {
         )}
       </View>
       {openEntry && (
-        <View style={styles.editor}>
+        <View
+          onFocus={() => setIsValueFocused(true)}
+          onBlur={() => setIsValueFocused(false)}
+          style={styles.editor}
+        >
           <ConditionEditor
             key={openIndex}
             columns={columns}
@@ -90,6 +101,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   },
   conditions: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.sm },
   chips: { flex: 1 },
+  chip: { maxWidth: '100%', minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   editor: { paddingBottom: spacing.sm },
 }));
 

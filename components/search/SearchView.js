@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { isFilterEmpty } from '../../analysis/filters';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -48,6 +48,11 @@ const SearchView = ({ dataset, initialFilter }) => {
   );
   const handlePressColumn = useCallback((columnId) => setSort((current) => cycleSort(current, columnId)), []);
 
+  const matchText = query.data?.view.filter ? describeMatches(query.data) : null;
+  useEffect(() => {
+    if (matchText) AccessibilityInfo.announceForAccessibility(matchText);
+  }, [matchText]);
+
   const isSearching = query.isLoading || appliedFilter !== form.filter;
   const hasResults = form.filter !== null && (isSearching || query.data?.rowCount > 0);
   const routeParams = { datasetId, filter: isFilterEmpty(form.filter) ? undefined : form.filter };
@@ -76,6 +81,7 @@ const SearchView = ({ dataset, initialFilter }) => {
     return (
       <DataGrid
         source={source}
+        revealedColumnId={source.view.filter.conditions.slice(-1)[0]?.columnId}
         headerHint="Changes the sort"
         onPressRow={handlePressRow}
         onPressColumn={handlePressColumn}
@@ -86,7 +92,7 @@ const SearchView = ({ dataset, initialFilter }) => {
   return (
     <Screen
       title="Search"
-      subtitle={query.data?.view.filter ? describeMatches(query.data) : dataset.name}
+      subtitle={matchText ?? dataset.name}
       actions={
         isSearching && (
           <ActivityIndicator color={colors.primary} aria-label="Searching" style={styles.spinner} />
@@ -98,13 +104,13 @@ const SearchView = ({ dataset, initialFilter }) => {
             label="Export"
             variant="secondary"
             disabled={!hasResults}
-            onPress={() => navigation.push('Export', { ...routeParams, sort })}
+            onPress={() => navigation.navigate('Export', { ...routeParams, sort })}
           />
           <Button
             label="Chart results"
             icon="bar-chart"
             disabled={!hasResults}
-            onPress={() => navigation.push('ChartBuilder', routeParams)}
+            onPress={() => navigation.navigate('ChartBuilder', routeParams)}
             style={styles.mainAction}
           />
         </View>

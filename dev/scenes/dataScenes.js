@@ -61,7 +61,7 @@ export async function captureColumnSheet(app, capture) {
   await capture('dataset-sorted');
   await app.press(/^Quantity, Number/);
   await app.press('Change type');
-  await app.waitForText(/would not fit/);
+  await app.waitForText(/would be mismatched/);
   await capture('column-type');
 }
 
@@ -103,6 +103,7 @@ export async function captureSearch(app, capture) {
   await app.selectOption('Column', 'Product');
   await app.enterText('Value', 'tea');
   await app.press(/^Product contains/);
+  await app.waitForText(/^\d\d of 480/);
   await capture('search-two-conditions');
   await app.enterText('Search all columns', 'cocoa');
   await app.waitForText('No matching rows');
