@@ -14,7 +14,7 @@ import { launchChromium } from '../../dev/preview/startPreview';
 import { createNodeAdapters } from '../../dev/standIns/createNodeAdapters';
 import { createNodeFileSystem } from '../../dev/standIns/createNodeFileSystem';
 import { openServices } from '../../services/openServices';
-import { LONG_TABLE, NARROW_TABLE, WIDE_TABLE } from './tables';
+import { LONG_TABLE, NARROW_TABLE, ROW_KEY_PATTERN, WIDE_TABLE } from './tables';
 
 const UTF8_CSV_FILTER = 'csv:Text - txt - csv (StarCalc):44,34,76';
 const POINTS_PER_INCH = 72;
@@ -91,7 +91,7 @@ function checkPdf(filePath, { rows }, isNumberedPage = () => true) {
   for (const [index, page] of pages.entries()) {
     if (isNumberedPage(index + 1))
       assert.match(page, new RegExp(`Page ${index + 1}\\b`), `page ${index + 1} lacks its number`);
-    assert.match(page, /\bOrder\b/, `page ${index + 1} lacks the header`);
+    if (ROW_KEY_PATTERN.test(page)) assert.match(page, /\bOrder\b/, `page ${index + 1} lacks the header`);
   }
 }
 

@@ -4,8 +4,9 @@ const PRODUCTS = ['Crème brûlée', 'Зелёный чай', 'Καφές', 'Tea
 const NOTE_WORDS =
   'Delivered before noon to the warehouse and checked against the order by the morning shift'.split(' ');
 
-/** The first cell of each row, which is unique and survives line wrapping. */
-export const formatRowKey = (rowIndex) => `K${String(rowIndex).padStart(5, '0')}Z`;
+/** Matches the first cell of each row. */
+export const ROW_KEY_PATTERN = /K\d{5}Z/;
+const formatRowKey = (rowIndex) => `K${String(rowIndex).padStart(5, '0')}Z`;
 
 function createTable(name, rowCount, columns) {
   const keyedColumns = [{ name: 'Order', type: 'text', createCell: formatRowKey }, ...columns];

@@ -33,7 +33,7 @@ function formatHead({ title, page }) {
 <style>
 @page{${pageRules}}
 body{font-family:${FONT_STACK};color:#${COLORS.text}}
-p,td p,th p{margin-top:0pt;margin-bottom:0pt;font-family:${FONT_STACK};font-size:${fontSize}pt}
+p,td p,th p{margin-top:0pt;margin-bottom:0.5pt;font-family:${FONT_STACK};font-size:${fontSize}pt}
 td p,th p{margin-left:2pt;margin-right:2pt}
 </style>
 <!--[if gte mso 9]><style>
