@@ -9,12 +9,12 @@ import { importLocalFile, reportFailure, resolveArgumentPath } from './fileComma
 // PDF and JPG need the phone's printer and views.
 const FORMATS = ['csv', 'xlsx', 'xls', 'doc', 'docx'];
 
-// With Node's `Buffer`, the XLS writer of SheetJS retains 16 KB per cell. A phone has no `Buffer`.
-function loadSheetJsWithoutBuffer() {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
+// Where SheetJS detects Node, its XLS writer retains a 16 KB `Buffer` per cell. Loaded as on a phone, it does not.
+function loadSheetJsAsOnPhone() {
+  const descriptor = Object.getOwnPropertyDescriptor(process.versions, 'node');
+  Object.defineProperty(process.versions, 'node', { value: '' });
   require('xlsx');
-  globalThis.Buffer = nodeBuffer;
+  Object.defineProperty(process.versions, 'node', descriptor);
 }
 
 async function convertFile(inputPath, outputPath, sheetName) {
@@ -22,7 +22,7 @@ async function convertFile(inputPath, outputPath, sheetName) {
   const format = ext.slice(1).toLowerCase();
   if (!FORMATS.includes(format))
     throw new Error(`OUTPUT extension "${ext}" is not one of ${FORMATS.join(', ')}`);
-  if (format === 'xls') loadSheetJsWithoutBuffer();
+  if (format === 'xls') loadSheetJsAsOnPhone();
 
   const { adapters, services, datasetId } = await importLocalFile(inputPath, { sheetName });
   const job = await services.exports.startExport({ kind: 'table', format, name, datasetId });

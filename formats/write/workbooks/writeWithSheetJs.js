@@ -6,7 +6,9 @@ import { checkWorkbookLimits } from './workbookLimits';
 const HIDDEN_LEVELS = { visible: 0, hidden: 1, veryHidden: 2 };
 
 function createWorksheet(XLSX, format, { name, rows }) {
-  const data = [];
+  const rowCount = (rows[rows.length - 1]?.index ?? 0) + 1;
+  // SheetJS fails on a missing row.
+  const data = new Array(rowCount).fill([]);
   let columnCount = 1;
 
   function convertCell(cell, rowIndex, columnIndex) {
@@ -27,12 +29,12 @@ function createWorksheet(XLSX, format, { name, rows }) {
     data[index] = cells.map((cell, columnIndex) => convertCell(cell, index, columnIndex));
     columnCount = Math.max(columnCount, cells.length);
   }
-  checkWorkbookLimits(format, { rowCount: data.length, columnCount });
+  checkWorkbookLimits(format, { rowCount, columnCount });
   return {
     '!data': data,
     '!ref': XLSX.utils.encode_range({
       s: { r: 0, c: 0 },
-      e: { r: Math.max(0, data.length - 1), c: columnCount - 1 },
+      e: { r: rowCount - 1, c: columnCount - 1 },
     }),
     '!cols': measureColumnWidths(rows).map((width) => ({ wch: width })),
   };
