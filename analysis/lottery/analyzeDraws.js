@@ -1,4 +1,4 @@
-import { scaleProgress } from '../../utils/forEachRange';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { countNumbers } from './countNumbers';
 import { countPairs } from './countPairs';
 import { getPools } from './game';

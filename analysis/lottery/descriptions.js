@@ -21,6 +21,12 @@ export function getDrawLabel({ count, dates }, drawIndex) {
   return date === null ? `Draw ${formatInteger(count - drawIndex)}` : formatDay(date);
 }
 
+/** Gives "on 12 Mar 2025" or "in draw 694". */
+export function describeDrawOccasion(draws, drawIndex) {
+  const label = getDrawLabel(draws, drawIndex);
+  return typeof draws.dates?.[drawIndex] === 'number' ? `on ${label}` : `in ${label.toLowerCase()}`;
+}
+
 export function describeGap(gap) {
   if (gap === null) return 'Never drawn';
   return gap === 0 ? 'Latest draw' : `${formatCount(gap, 'draw')} ago`;

@@ -9,6 +9,7 @@ const MIN_MISTAKE_LIMIT = 5;
 const MAX_MISTAKES_PER_DRAW = 0.01;
 // Divided by the draw count, the probability below which a run of low draws is not chance.
 const CHANGE_PROBABILITY = 1e-5;
+const MIN_RUN_DRAW_COUNT = 10;
 
 /**
  * Returns the most likely `{ min, max }` for `counts`, indexed by number. A few stray numbers are
@@ -43,6 +44,7 @@ async function findLowestRun(highestNumbers, { min, max }, pick, options) {
     while (stack[stack.length - 1].highestNumber <= highestNumber) {
       const run = stack.pop();
       startIndex = run.startIndex;
+      if (endIndex - startIndex < MIN_RUN_DRAW_COUNT) continue;
       const share = (Math.max(min, run.highestNumber) - min + 1) / (max - min + 1);
       const logProbability = (endIndex - startIndex) * pick * Math.log(share);
       if (logProbability < lowestRun.logProbability) lowestRun = { startIndex, endIndex, logProbability };

@@ -4,7 +4,7 @@ import { classifyColumnName } from './columnNames';
 import { MAX_BALL_NUMBER } from './game';
 import { appendCellDigits, appendCellNumbers } from './parseCellNumbers';
 
-const MIN_FILLED_RATIO = 0.4;
+const MIN_FILLED_RATIO = 0.5;
 const MIN_MATCH_RATIO = 0.7;
 const MIN_SEQUENCE_RATIO = 0.9;
 const MIN_BALL_COUNT = 3;
@@ -13,6 +13,9 @@ const SINGLE_BALL_PATTERN = /^\d{1,3}$/;
 const BALL_LIST_PATTERN = /^[-[( ]*\d\d?(([-\s,;|+/[\]()]|[a-z][a-z ]{0,12}:?)+\d\d?)+[-\]) ]*$/i;
 const PACKED_DIGITS_PATTERN = /^\d{1,5}$/;
 const MAX_CELL_LENGTH = 150;
+
+const isSingleBall = (cell) => SINGLE_BALL_PATTERN.test(cell) && Number(cell) <= MAX_BALL_NUMBER;
+const isBallList = (cell) => cell.length < MAX_CELL_LENGTH && BALL_LIST_PATTERN.test(cell);
 
 /** The share of `items` for which `predicate` holds. */
 export const getRatio = (items, predicate) => items.filter(predicate).length / items.length;
@@ -28,19 +31,16 @@ function parseCell(appendNumbers, cell, digitCount) {
   return numbers;
 }
 
-/** `kind` is 'single' (one ball a cell), 'list' (several), or null. */
+/** `kind` is 'single' (one ball a cell), 'list' (several), or false. */
 function profileColumn(column, rows) {
   const cells = rows.map((row) => row[column.index].trim());
   const filledCells = cells.filter(Boolean);
   const { stem, role } = classifyColumnName(column.name);
-  const isCandidate = role !== 'other' && filledCells.length >= cells.length * MIN_FILLED_RATIO;
-  const matches = (predicate) => isCandidate && getRatio(filledCells, predicate) >= MIN_MATCH_RATIO;
-  const isSingle = matches((cell) => SINGLE_BALL_PATTERN.test(cell) && cell <= MAX_BALL_NUMBER);
-  // "1-2-3" can be typed as a date, so only the name tells such a list from one.
-  const canHoldList = column.type === 'text' || (column.type === 'date' && role === 'ball');
-  const isList =
-    canHoldList && matches((cell) => cell.length < MAX_CELL_LENGTH && BALL_LIST_PATTERN.test(cell));
-  const kind = (isSingle && 'single') || (isList && 'list') || null;
+  const isFilled = filledCells.length >= cells.length * MIN_FILLED_RATIO;
+  const matches = (predicate) =>
+    isFilled && column.type !== 'date' && getRatio(filledCells, predicate) >= MIN_MATCH_RATIO;
+  const isSingle = role !== 'other' && matches(isSingleBall);
+  const kind = isSingle ? 'single' : matches(isBallList) && 'list';
   return {
     column,
     stem,
@@ -77,16 +77,16 @@ const haveSameStem = (profile, previous) => profile.stem === previous.stem && pr
 const isDrawCounter = ({ cells }) => isSequence(cells, 1) || isSequence(cells, -1);
 
 function findMainGroup(profiles) {
-  const singles = profiles.filter(({ kind, role }) => kind === 'single' && role !== 'bonus');
-  const ballRuns = listRuns(singles, haveSameStem).filter(([{ role }]) => role === 'ball');
-  const lists = profiles.filter(({ kind }) => kind === 'list').map((profile) => [profile]);
-  const unnamedSingles = singles.filter((profile) => !isDrawCounter(profile));
-  // From the strongest evidence to the weakest.
+  const singles = profiles.filter(({ kind }) => kind === 'single');
+  const numberedRuns = listRuns(singles, haveSameStem);
+  const unnamedSingles = singles.filter((profile) => profile.role !== 'bonus' && !isDrawCounter(profile));
+  // From the strongest evidence to the weakest. A game's name can read as a bonus, as in "Lucky 1".
   return [
-    ...ballRuns,
-    ...lists,
+    ...numberedRuns.filter(([{ role }]) => role === 'ball'),
+    ...profiles.filter(({ kind }) => kind === 'list').map((profile) => [profile]),
     ...listRuns(unnamedSingles, haveSameStem),
     ...listRuns(unnamedSingles, () => true),
+    ...numberedRuns.filter(([{ role }]) => role === 'bonus'),
   ]
     .map(toGroup)
     .find(({ ballCount }) => ballCount >= MIN_BALL_COUNT);

@@ -27,7 +27,7 @@ function countPoolTickets({ size, pick }, matchCount, allowsRepeats) {
 }
 
 /** Returns the probability of exactly these match counts as the fraction `{ matchingCount, totalCount }`. */
-export function getMatchOdds(game, mainMatchCount, bonusMatchCount) {
+function getMatchOdds(game, mainMatchCount, bonusMatchCount) {
   const { main, bonus } = getPools(game);
   const mainTickets = countPoolTickets(main, mainMatchCount, game.allowsRepeats);
   if (!bonus) return mainTickets;

@@ -57,31 +57,52 @@ function proposeGame(main, bonus) {
   return { ...DEFAULT_GAME, mainPick, bonusPick, isBonusFromMainPool };
 }
 
-function startsWithNewest(columns, dateColumn, rows) {
-  const listCells = ({ index }) => rows.map((cells) => cells[index]);
-  if (!dateColumn) return columns.some((column) => isSequence(listCells(column), -1));
-  const dates = listCells(dateColumn)
+function startsWithNewest(columns, dateColumn, firstRows, lastRows) {
+  const listCells = (rows, { index }) => rows.map((cells) => cells[index]);
+  if (!dateColumn) return columns.some((column) => isSequence(listCells(firstRows, column), -1));
+  const dates = listCells([...firstRows, ...lastRows], dateColumn)
     .map(createValueParser(dateColumn))
     .filter((date) => date !== null);
   return dates[0] > dates[dates.length - 1];
 }
 
+/** Two trailing columns that repeat each other are not one bonus pool: the last is a multiplier. */
+function endsWithMultiplier({ columns, numberRows, ballCount }) {
+  const fullRows = numberRows.filter((numbers) => numbers.length === ballCount);
+  return (
+    columns.length === ballCount &&
+    countMainNumbers(fullRows, ballCount) === ballCount - MAX_TRAILING_BONUS_COUNT &&
+    getRatio(fullRows, (numbers) => hasRepeat(numbers.slice(-MAX_TRAILING_BONUS_COUNT))) > 0
+  );
+}
+
+function findDrawColumns(columns, rows) {
+  const groups = findBallColumns(columns, rows);
+  const { main, bonus } = groups;
+  if (!main || bonus || !endsWithMultiplier(main)) return groups;
+  const multiplierColumn = main.columns[main.ballCount - 1];
+  return findBallColumns(columns.filter((column) => column !== multiplierColumn), rows);
+}
+
 /**
- * Proposes the columns and the picks of a config from a sample of `rows`. `numberColumnIds` is empty
- * if no column holds draws. The pools are left to `proposePools`, except those of a digit game.
+ * Proposes the columns and the picks of a config from the rows at both ends of a dataset.
+ * `numberColumnIds` is empty if no column holds draws. The pools are left to `proposePools`, except
+ * those of a digit game.
  */
-export function proposeLayout(columns, rows) {
-  const { main, bonus } = findBallColumns(columns, rows);
+export function proposeLayout(columns, { firstRows, lastRows }) {
+  const dateColumns = columns.filter(({ type }) => type === 'date');
+  const dateColumn = dateColumns.find(({ name }) => !isDeadlineName(name)) ?? dateColumns[0];
+  const isNewestFirst = startsWithNewest(columns, dateColumn, firstRows, lastRows);
+  // The newest rows show the current game, if balls have been added or dropped.
+  const { main, bonus } = findDrawColumns(columns, isNewestFirst ? firstRows : lastRows);
   const game = main && proposeGame(main, bonus);
   const isSupported = game?.mainPick <= MAX_MAIN_PICK && game.bonusPick <= MAX_BONUS_PICK;
-  const dateColumns = columns.filter((column) => column.type === 'date' && !main?.columns.includes(column));
-  const dateColumn = dateColumns.find(({ name }) => !isDeadlineName(name)) ?? dateColumns[0];
   const listIds = (group) => (isSupported && group ? group.columns.map(({ id }) => id) : []);
   return {
     ...(isSupported ? game : DEFAULT_GAME),
     numberColumnIds: listIds(main),
     bonusColumnIds: listIds(bonus),
     dateColumnId: dateColumn?.id ?? null,
-    isNewestFirst: startsWithNewest(columns, dateColumn, rows),
+    isNewestFirst,
   };
 }

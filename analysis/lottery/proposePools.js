@@ -7,13 +7,11 @@ import { estimatePool } from './estimatePool';
 import { getPools, hasBonusPool, isSameGame, MAX_BALL_NUMBER } from './game';
 import { createRangeFrom, FULL_RANGE } from './ranges';
 
-// Accepts every row with the right count of numbers.
 const WIDEST_POOLS = {
   mainMin: 0,
   mainMax: MAX_BALL_NUMBER,
   bonusMin: 0,
   bonusMax: MAX_BALL_NUMBER,
-  allowsRepeats: true,
 };
 const MIN_UNSEEN_TOP_PROBABILITY = 0.01;
 const MAX_CHANGE_DATE_ERROR_MS = 90 * DAY_MS;

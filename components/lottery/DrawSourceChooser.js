@@ -47,7 +47,7 @@ const DrawSourceChooser = () => {
             <EmptyState
               illustration={<BallRow {...ILLUSTRATION} />}
               title="No draws yet"
-              message="Import the results file of any lottery, as CSV, XLSX or XLS. Plotsheet finds its numbers and pools."
+              message="Import the results file of any lottery. Plotsheet finds its numbers and pools."
             >
               {importControls}
               <Button

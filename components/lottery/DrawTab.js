@@ -35,7 +35,7 @@ const DrawTab = ({ results: { game, draws }, isSimulated, header }) => {
           game={game}
           draw={draw}
           width={isInline ? width - LABEL_WIDTH : width}
-          maxSize={34}
+          maxSize={40}
           mainTone="tint"
         />
       </View>

@@ -22,7 +22,8 @@ const FrequencyTab = ({ frequencies, tone, header, poolChips, onSelectNumber }) 
   const renderExtreme = (icon, label, entry) => (
     <StatisticCard
       icon={icon}
-      label={`${label}, ${formatCount(entry.count, 'time')}`}
+      label={label}
+      detail={formatCount(entry.count, 'time')}
       value={describeTie(ranking, entry)}
     />
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { listPairedNumbers } from '../../analysis/lottery/countPairs';
-import { describeGap, formatExpectedCount, getDrawLabel } from '../../analysis/lottery/descriptions';
+import { formatExpectedCount, getDrawLabel } from '../../analysis/lottery/descriptions';
 import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatNumber';
 import AppText from '../AppText';
@@ -32,8 +32,9 @@ const NumberSheet = ({ results, poolKey, number, onClose }) => {
       </View>
       <CardGrid>
         <StatisticCard
-          label={gap === null ? 'Last seen' : `Last seen, ${getDrawLabel(results.draws, gap)}`}
-          value={describeGap(gap)}
+          label={gap === null ? 'Never drawn' : 'Since last seen'}
+          value={formatCount(gap ?? results.draws.count, 'draw')}
+          detail={gap !== null && getDrawLabel(results.draws, gap)}
         />
         <StatisticCard label="Longest gap" value={formatCount(longestGap, 'draw')} />
       </CardGrid>

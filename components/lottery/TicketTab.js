@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react';
 
 import {
   describeDraw,
+  describeDrawOccasion,
   describeMatchLevel,
-  getDrawLabel,
   NO_PREDICTION_NOTICE,
 } from '../../analysis/lottery/descriptions';
 import { listMatchLevels } from '../../analysis/lottery/odds';
@@ -25,9 +25,9 @@ function describeOutcome({ game, draws }, levels) {
   const best = levels.find(({ count }) => count > 0);
   const drawCountText = formatCount(draws.count, 'draw');
   if (best.mainMatchCount + best.bonusMatchCount === 0) return `No number matched in ${drawCountText}.`;
-  const label = getDrawLabel(draws, best.latestDrawIndex);
-  const occurrence = best.count === 1 ? label : `${formatCount(best.count, 'time')}, latest ${label}`;
-  return `Best in ${drawCountText}: ${describeMatchLevel(best, game)} (${occurrence}).`;
+  const occasion = describeDrawOccasion(draws, best.latestDrawIndex);
+  const occurrence = best.count === 1 ? 'once' : `${formatCount(best.count, 'time')}, most recently`;
+  return `Your best result in ${drawCountText} is ${describeMatchLevel(best, game)}. It came up ${occurrence} ${occasion}.`;
 }
 
 const TicketTab = ({ name, results, header, ticket, onChangeTicket }) => {

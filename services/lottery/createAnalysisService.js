@@ -9,7 +9,7 @@ import {
   insertLotteryConfig,
 } from '../../database/lotteryConfigRepository';
 import { yieldToEventLoop } from '../../utils/cancellation';
-import { scaleProgress } from '../../utils/forEachRange';
+import { scaleProgress } from '../../utils/scaleProgress';
 import { loadDrawTable } from './loadDrawTable';
 
 // A config is a game with `numberColumnIds`, `bonusColumnIds`, `dateColumnId`, `isNewestFirst`, the
@@ -29,20 +29,20 @@ function fitsDataset(config, { columns }) {
 
 export function createAnalysisService({ database, adapters, changes, services }) {
   // Both ends of the file, because either can hold the newest draws.
-  async function loadSampleRows(dataset) {
+  async function loadEndRows(dataset) {
     const rowIndexes = await services.views.loadRowIndexes(dataset, {});
-    const halfCount = Math.ceil(
-      Math.min(MAX_SAMPLE_ROW_COUNT, MAX_SAMPLE_CELL_COUNT / dataset.columns.length) / 2,
-    );
-    const lastStartIndex = Math.max(halfCount, rowIndexes.length - halfCount);
-    const sampleIndexes = [...rowIndexes.slice(0, halfCount), ...rowIndexes.slice(lastStartIndex)];
-    return (await services.views.loadRows(dataset, sampleIndexes)).map(({ cells }) => cells);
+    const rowCount = Math.ceil(Math.min(MAX_SAMPLE_ROW_COUNT, MAX_SAMPLE_CELL_COUNT / dataset.columns.length));
+    const loadCells = async (indexes) => (await services.views.loadRows(dataset, indexes)).map(({ cells }) => cells);
+    return {
+      firstRows: await loadCells(rowIndexes.slice(0, rowCount)),
+      lastRows: await loadCells(rowIndexes.slice(-rowCount)),
+    };
   }
 
   async function proposeConfig(dataset, options) {
-    const rows = await loadSampleRows(dataset);
+    const endRows = await loadEndRows(dataset);
     await yieldToEventLoop(options?.signal);
-    const layout = proposeLayout(dataset.columns, rows);
+    const layout = proposeLayout(dataset.columns, endRows);
     if (layout.numberColumnIds.length === 0) return { ...layout, range: FULL_RANGE, currentPoolsRange: null };
     const table = await loadDrawTable(services.views, dataset, layout, scaleProgress(options, 0, 0.6));
     const { game, currentPoolsRange } = await proposePools(layout, table, scaleProgress(options, 0.6, 1));

@@ -11,7 +11,7 @@ import {
   setResultDataset,
 } from '../../database/simulationRunRepository';
 import { AppError } from '../../utils/AppError';
-import { scaleProgress } from '../../utils/forEachRange';
+import { scaleProgress } from '../../utils/scaleProgress';
 
 // A simulation is `{ game, drawCount, seed }`. A run stores only that, since it determines the draws.
 
