@@ -32,7 +32,9 @@ test('the Hermes VM gives the same draws as Node for every preset', () => {
     console.log(JSON.stringify(LOTTERY_PRESETS.map(listDraws)));
   `);
 
-  expect(JSON.parse(output)).toEqual(LOTTERY_PRESETS.map(({ game }) => generateDraws(game, 1000, 'étoile ⭐')));
+  expect(JSON.parse(output)).toEqual(
+    LOTTERY_PRESETS.map(({ game }) => generateDraws(game, 1000, 'étoile ⭐')),
+  );
 });
 
 test('another seed gives other draws', () => {
@@ -44,14 +46,21 @@ test('any pool gives distinct numbers within it, a bonus from that pool included
   const pickCount = fc.integer({ min: 1, max: 30 });
 
   fc.assert(
-    fc.property(fc.string(), smallCount, pickCount, smallCount, fc.nat(100), (seed, mainMin, mainPick, bonusPick, spareCount) => {
-      const mainMax = mainMin + mainPick + bonusPick + spareCount - 1;
-      const game = { ...DEFAULT_GAME, mainMin, mainMax, mainPick, bonusPick, isBonusFromMainPool: true };
-      for (const draw of generateDraws(game, 10, seed)) {
-        expect(new Set(draw).size).toBe(mainPick + bonusPick);
-        expect(draw.filter((number) => number < mainMin || number > mainMax)).toEqual([]);
-      }
-    }),
+    fc.property(
+      fc.string(),
+      smallCount,
+      pickCount,
+      smallCount,
+      fc.nat(100),
+      (seed, mainMin, mainPick, bonusPick, spareCount) => {
+        const mainMax = mainMin + mainPick + bonusPick + spareCount - 1;
+        const game = { ...DEFAULT_GAME, mainMin, mainMax, mainPick, bonusPick, isBonusFromMainPool: true };
+        for (const draw of generateDraws(game, 10, seed)) {
+          expect(new Set(draw).size).toBe(mainPick + bonusPick);
+          expect(draw.filter((number) => number < mainMin || number > mainMax)).toEqual([]);
+        }
+      },
+    ),
     { seed: 10 },
   );
 });
@@ -66,7 +75,9 @@ describe('a chi-square test of 10,000 draws', () => {
   ])('finds the %s %s numbers uniform', (presetName, poolKey, lowerBound, upperBound) => {
     const game = getPresetGame(presetName);
     const pool = getPools(game)[poolKey];
-    const numbers = generateDraws(game, 10_000).flatMap((draw) => draw.slice(pool.offset, pool.offset + pool.pick));
+    const numbers = generateDraws(game, 10_000).flatMap((draw) =>
+      draw.slice(pool.offset, pool.offset + pool.pick),
+    );
     const expectedCount = numbers.length / pool.size;
     const counts = listPoolNumbers(pool).map((number) => numbers.filter((drawn) => drawn === number).length);
     // Drawing without replacement lowers the variance of the counts by this factor.

@@ -6,7 +6,8 @@ import { createRangeFrom, FULL_RANGE } from './ranges';
 const game = getPresetGame('Powerball');
 
 describe('the simulation form', () => {
-  const parseWith = (fields) => parseSimulationForm({ ...toSimulationForm({ game, drawCount: 10, seed: 'a' }), ...fields });
+  const parseWith = (fields) =>
+    parseSimulationForm({ ...toSimulationForm({ game, drawCount: 10, seed: 'a' }), ...fields });
 
   test.each(LOTTERY_PRESETS)('gives $name back unchanged', (preset) => {
     const simulation = { game: preset.game, drawCount: 1, seed: 'a' };
@@ -26,7 +27,10 @@ describe('the simulation form', () => {
     [{ drawCount: '10001' }, { drawCount: 'Enter a whole number from 1 to 10,000.' }],
     [{ drawCount: '2.5' }, { drawCount: 'Enter a whole number from 1 to 10,000.' }],
     [{ seed: '  ' }, { seed: 'Enter a seed of 1 to 80 characters.' }],
-    [{ allowsRepeats: true, bonusMode: 'mainPool' }, { bonusMode: 'When numbers can repeat, the bonus needs its own pool.' }],
+    [
+      { allowsRepeats: true, bonusMode: 'mainPool' },
+      { bonusMode: 'When numbers can repeat, the bonus needs its own pool.' },
+    ],
   ])('refuses %j', (fields, errors) => {
     expect(parseWith(fields)).toEqual({ simulation: null, errors });
   });

@@ -81,7 +81,10 @@ function findDrawColumns(columns, rows) {
   const { main, bonus } = groups;
   if (!main || bonus || !endsWithMultiplier(main)) return groups;
   const multiplierColumn = main.columns[main.ballCount - 1];
-  return findBallColumns(columns.filter((column) => column !== multiplierColumn), rows);
+  return findBallColumns(
+    columns.filter((column) => column !== multiplierColumn),
+    rows,
+  );
 }
 
 /**

@@ -4,7 +4,11 @@ import { checkTicket, createRandomTicket, isTicketComplete, toggleNumber } from 
 
 async function checkAgainst(presetName, ticket, drawList) {
   const game = getPresetGame(presetName);
-  const draws = { count: drawList.length, ballCount: drawList[0].length, numbers: Uint8Array.from(drawList.flat()) };
+  const draws = {
+    count: drawList.length,
+    ballCount: drawList[0].length,
+    numbers: Uint8Array.from(drawList.flat()),
+  };
   const levels = await checkTicket({ game, draws }, ticket);
   return Object.fromEntries(
     levels.filter(({ count }) => count > 0).map((level) => [describeMatchLevel(level, game), level.count]),
@@ -23,7 +27,9 @@ test('main and bonus numbers match only within their own pool', async () => {
 });
 
 test('a bonus from the main pool matches a main number of the ticket', async () => {
-  const counts = await checkAgainst('UK Lotto', { main: [1, 2, 3, 4, 5, 6], bonus: [] }, [[1, 2, 3, 4, 5, 50, 6]]);
+  const counts = await checkAgainst('UK Lotto', { main: [1, 2, 3, 4, 5, 6], bonus: [] }, [
+    [1, 2, 3, 4, 5, 50, 6],
+  ]);
 
   expect(counts).toEqual({ 'Match 5 + bonus': 1 });
 });

@@ -24,7 +24,7 @@ function describePoolChange({ startDate }) {
 
 /** The `analysis` of `analyzeDataset`, or the reason why it has no draws. */
 const AnalysisView = ({ analysis, onOpenSettings }) => {
-  const { dataset, config, isConfigOutdated, results, invalidRows, rowCount, latestDate } = analysis;
+  const { dataset, config, isConfigOutdated, results, invalidRows, latestDate } = analysis;
   const { range, currentPoolsRange } = config;
   const { lottery } = useServices();
   const task = useTask();
@@ -92,7 +92,7 @@ const AnalysisView = ({ analysis, onOpenSettings }) => {
         )}
       </>
     );
-    const olderRowCount = rowCount - draws.count - invalidRows.length;
+    const olderRowCount = dataset.rowCount - draws.count - invalidRows.length;
     const showsCurrentPools = currentPoolsRange && isSameRange(range, currentPoolsRange);
     const hero = (
       <>
@@ -124,11 +124,7 @@ const AnalysisView = ({ analysis, onOpenSettings }) => {
     <>
       {results.draws.count > 0 ? renderResults() : renderEmptyState()}
       {showsInvalidRows && invalidRows.length > 0 && (
-        <InvalidRowsSheet
-          datasetId={dataset.id}
-          invalidRows={invalidRows}
-          onClose={() => setShowsInvalidRows(false)}
-        />
+        <InvalidRowsSheet analysis={analysis} onClose={() => setShowsInvalidRows(false)} />
       )}
     </>
   );

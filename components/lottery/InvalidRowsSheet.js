@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { describeRowProblem } from '../../analysis/lottery/descriptions';
+import { getRowNumber } from '../../services/data/openRowSource';
 import { spacing } from '../../theme/tokens';
 import { formatDay } from '../../utils/formatDate';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
@@ -9,14 +10,14 @@ import BottomSheet from '../BottomSheet';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 
-const InvalidRowsSheet = ({ datasetId, invalidRows, onClose }) => {
+const InvalidRowsSheet = ({ analysis: { dataset, invalidRows, allRowIndexes }, onClose }) => {
   const navigation = useNavigation();
   const renderRow = ({ item: { rowIndex, date, problem } }) => (
     <ListRow
       label={describeRowProblem(problem)}
-      description={`Row ${formatInteger(rowIndex + 1)}${date === null ? '' : ` · ${formatDay(date)}`}`}
+      description={`Row ${formatInteger(getRowNumber(allRowIndexes, rowIndex))}${date === null ? '' : ` · ${formatDay(date)}`}`}
       trailing={<Icon name="chevron-forward" />}
-      onPress={() => navigation.push('RowEditor', { datasetId, rowIndex })}
+      onPress={() => navigation.push('RowEditor', { datasetId: dataset.id, rowIndex })}
     />
   );
   return (

@@ -31,8 +31,11 @@ export function createAnalysisService({ database, adapters, changes, services })
   // Both ends of the file, because either can hold the newest draws.
   async function loadEndRows(dataset) {
     const rowIndexes = await services.views.loadRowIndexes(dataset, {});
-    const rowCount = Math.ceil(Math.min(MAX_SAMPLE_ROW_COUNT, MAX_SAMPLE_CELL_COUNT / dataset.columns.length));
-    const loadCells = async (indexes) => (await services.views.loadRows(dataset, indexes)).map(({ cells }) => cells);
+    const rowCount = Math.ceil(
+      Math.min(MAX_SAMPLE_ROW_COUNT, MAX_SAMPLE_CELL_COUNT / dataset.columns.length),
+    );
+    const loadCells = async (indexes) =>
+      (await services.views.loadRows(dataset, indexes)).map(({ cells }) => cells);
     return {
       firstRows: await loadCells(rowIndexes.slice(0, rowCount)),
       lastRows: await loadCells(rowIndexes.slice(-rowCount)),
@@ -50,7 +53,7 @@ export function createAnalysisService({ database, adapters, changes, services })
   }
 
   /**
-   * Returns `{ dataset, config, isConfigOutdated, results, invalidRows, rowCount, latestDate }`.
+   * Returns `{ dataset, config, isConfigOutdated, results, invalidRows, allRowIndexes, latestDate }`.
    * `results` is null if no column holds draws. The config is the saved one, or else a proposal.
    */
   async function analyzeDataset(datasetId, options) {
@@ -81,7 +84,7 @@ export function createAnalysisService({ database, adapters, changes, services })
       ...analysis,
       results,
       invalidRows,
-      rowCount: table.rowIndexes.length,
+      allRowIndexes: await services.views.loadRowIndexes(dataset, {}),
       latestDate: latestDate ?? null,
     };
   }

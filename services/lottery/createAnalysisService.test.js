@@ -3,17 +3,27 @@ import { getDraw } from '../../analysis/lottery/draws';
 import { FULL_RANGE } from '../../analysis/lottery/ranges';
 import { buildFrequencyTable } from '../../analysis/lottery/resultTables';
 import { DEFAULT_GAME } from '../../data/lotteryPresets';
-import { importContent, openTestServices } from '../../tests/support/testServices';
+import { openTestServices } from '../../tests/support/testServices';
 
 const GAME = { ...DEFAULT_GAME, mainMax: 6, mainPick: 3, bonusMax: 4, bonusPick: 1 };
+const COLUMNS = [
+  { name: 'Date', type: 'date' },
+  ...['N1', 'N2', 'N3', 'Bonus'].map((name) => ({ name, type: 'number' })),
+];
 // Out of date order. From the newest: 1 2 5 + 1, 2 3 4 + 2, 1 2 3 + 1.
 const LINES = ['2024-01-10,2,3,4,2', '2024-01-17,1,2,5,1', '2024-01-03,1,2,3,1'];
 
-async function storeDraws(lines, configFields) {
-  const context = await openTestServices();
-  const dataset = await importContent(context, 'draws.csv', ['Date,N1,N2,N3,Bonus', ...lines].join('\n'));
+async function storeDraws(lines, configFields, textColumnName) {
+  const { services } = await openTestServices();
+  const columns = COLUMNS.map((column) =>
+    column.name === textColumnName ? { ...column, type: 'text' } : column,
+  );
+  const rows = lines.map((line) => line.split(','));
+  const dataset = await services.datasets.getDataset(
+    await services.datasets.createDataset({ name: 'Draws', sourceType: 'csv', columns, rows }),
+  );
   const [dateColumnId, ...ballColumnIds] = dataset.columns.map(({ id }) => id);
-  await context.services.lottery.saveConfig(dataset.id, {
+  await services.lottery.saveConfig(dataset.id, {
     ...GAME,
     numberColumnIds: ballColumnIds.slice(0, 3),
     bonusColumnIds: ballColumnIds.slice(3),
@@ -23,11 +33,11 @@ async function storeDraws(lines, configFields) {
     currentPoolsRange: null,
     ...configFields,
   });
-  return { ...context.services, dataset };
+  return { lottery: services.lottery, dataset };
 }
 
-async function analyzeLines(lines, configFields) {
-  const { lottery, dataset } = await storeDraws(lines, configFields);
+async function analyzeLines(lines, configFields, textColumnName) {
+  const { lottery, dataset } = await storeDraws(lines, configFields, textColumnName);
   return lottery.analyzeDataset(dataset.id);
 }
 
@@ -48,7 +58,14 @@ describe('frequencies', () => {
   test('equal counts share a rank and keep number order', async () => {
     const { ranking } = (await analyzeLines(LINES)).results.main;
 
-    expect(ranking.map(({ rank, number }) => `${rank}:${number}`)).toEqual(['1:2', '2:1', '2:3', '4:4', '4:5', '6:6']);
+    expect(ranking.map(({ rank, number }) => `${rank}:${number}`)).toEqual([
+      '1:2',
+      '2:1',
+      '2:3',
+      '4:4',
+      '4:5',
+      '6:6',
+    ]);
   });
 
   test('pairs count main numbers only', async () => {
@@ -86,11 +103,14 @@ describe('order', () => {
   test.each([
     [false, [1, 2, 3, 1]],
     [true, [2, 3, 4, 2]],
-  ])('without a date column and with isNewestFirst %s the latest draw is %j', async (isNewestFirst, expected) => {
-    const { results } = await analyzeLines(LINES, { dateColumnId: null, isNewestFirst });
+  ])(
+    'without a date column and with isNewestFirst %s the latest draw is %j',
+    async (isNewestFirst, expected) => {
+      const { results } = await analyzeLines(LINES, { dateColumnId: null, isNewestFirst });
 
-    expect(getDraw(results.draws, 0)).toEqual(expected);
-  });
+      expect(getDraw(results.draws, 0)).toEqual(expected);
+    },
+  );
 
   test('a row without a date counts as the oldest draw', async () => {
     const { results } = await analyzeLines([...LINES, ',4,5,6,4']);
@@ -101,7 +121,9 @@ describe('order', () => {
   test('a date range includes both of its days, whatever the time', async () => {
     const range = { ...FULL_RANGE, startDate: Date.UTC(2024, 0, 10), endDate: Date.UTC(2024, 0, 17) };
 
-    const { results } = await analyzeLines([...LINES, '2024-01-17 21:30,4,5,6,4', '2024-01-18,4,5,6,4'], { range });
+    const { results } = await analyzeLines([...LINES, '2024-01-17 21:30,4,5,6,4', '2024-01-18,4,5,6,4'], {
+      range,
+    });
 
     expect(results.draws.count).toBe(3);
   });
@@ -118,7 +140,9 @@ test.each([
 ])('the row %s is left out because "%s"', async (cells, reason) => {
   const { results, invalidRows } = await analyzeLines([...LINES, `2024-01-24,${cells}`]);
 
-  expect(invalidRows.map(({ rowIndex, problem }) => [rowIndex, describeRowProblem(problem)])).toEqual([[3, reason]]);
+  expect(invalidRows.map(({ rowIndex, problem }) => [rowIndex, describeRowProblem(problem)])).toEqual([
+    [3, reason],
+  ]);
   expect(listField(results.main, 'count')).toEqual([2, 3, 2, 1, 1, 0]);
 });
 
@@ -129,20 +153,14 @@ test('a bonus from the main pool cannot repeat a main number', async () => {
 });
 
 describe('a saved config', () => {
-  async function analyzeWithTextColumn(columnIndex) {
-    const { lottery, data, dataset } = await storeDraws(LINES);
-    await data.updateColumn(dataset.id, dataset.columns[columnIndex].id, { type: 'text', format: {} });
-    return lottery.analyzeDataset(dataset.id);
-  }
-
   test('still reads a ball column that has become text', async () => {
-    const { config, results } = await analyzeWithTextColumn(1);
+    const { config, results } = await analyzeLines(LINES, {}, 'N1');
 
     expect([config.mainMax, results.draws.count]).toEqual([6, 3]);
   });
 
   test('gives way to a proposal when its date column has become text', async () => {
-    const { config, isConfigOutdated, results } = await analyzeWithTextColumn(0);
+    const { config, isConfigOutdated, results } = await analyzeLines(LINES, {}, 'Date');
 
     expect([isConfigOutdated, config.dateColumnId, results.draws.count]).toEqual([true, null, 3]);
   });
@@ -165,5 +183,7 @@ describe('a saved config', () => {
 test('an aborted analysis is cancelled', async () => {
   const { lottery, dataset } = await storeDraws(LINES);
 
-  await expect(lottery.analyzeDataset(dataset.id, { signal: AbortSignal.abort() })).rejects.toMatchObject({ code: 'CANCELLED' });
+  await expect(lottery.analyzeDataset(dataset.id, { signal: AbortSignal.abort() })).rejects.toMatchObject({
+    code: 'CANCELLED',
+  });
 });

@@ -22,18 +22,30 @@ test('the history lists a repeated run once, at the top', async () => {
 test('a saved run is a simulated dataset with one row a draw', async () => {
   const { services, datasetId } = await saveAsDataset();
 
-  const expectedCells = generateDraws(SIMULATION.game, 20, 'autumn').map((draw, index) => [index + 1, ...draw].map(String));
+  const expectedCells = generateDraws(SIMULATION.game, 20, 'autumn').map((draw, index) =>
+    [index + 1, ...draw].map(String),
+  );
   expect((await services.datasets.getDataset(datasetId)).sourceType).toBe('simulated');
   expect(await listAllCells(services, datasetId)).toEqual(expectedCells);
 });
 
-test.each(['EuroMillions', 'UK Lotto', 'Pick 3'])('the analysis of a saved %s run equals its results', async (presetName) => {
-  const { lottery, datasetId, results } = await saveAsDataset({ ...SIMULATION, game: getPresetGame(presetName) });
+test.each(['EuroMillions', 'UK Lotto', 'Pick 3'])(
+  'the analysis of a saved %s run equals its results',
+  async (presetName) => {
+    const { lottery, datasetId, results } = await saveAsDataset({
+      ...SIMULATION,
+      game: getPresetGame(presetName),
+    });
 
-  const { main, bonus, pairs } = (await lottery.analyzeDataset(datasetId)).results;
+    const { main, bonus, pairs } = (await lottery.analyzeDataset(datasetId)).results;
 
-  expect({ main, bonus, pairs }).toEqual({ main: results.main, bonus: results.bonus, pairs: results.pairs });
-});
+    expect({ main, bonus, pairs }).toEqual({
+      main: results.main,
+      bonus: results.bonus,
+      pairs: results.pairs,
+    });
+  },
+);
 
 test('a repeated run still knows its dataset', async () => {
   const { lottery, datasetId } = await saveAsDataset();

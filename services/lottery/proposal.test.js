@@ -9,7 +9,8 @@ const SIX_BALL_HEADER = 'Date,N1,N2,N3,N4,N5,N6';
 const POWERBALL_HEADER = 'Date,N1,N2,N3,N4,N5,Powerball';
 
 const padNumbers = (numbers) => numbers.map((number) => String(number).padStart(2, '0')).join(' ');
-const rotateNumbers = (numbers, count) => numbers.map((_, index) => numbers[(index + count) % numbers.length]);
+const rotateNumbers = (numbers, count) =>
+  numbers.map((_, index) => numbers[(index + count) % numbers.length]);
 
 async function proposeFor(content, importOptions) {
   const context = await openTestServices();
@@ -32,7 +33,9 @@ describe('columns', () => {
   test('one cell holds every ball, the last being the bonus, and a multiplier is no ball', async () => {
     const toCells = (draw, index) => [getDrawDay(index), padNumbers(draw), 2 + (index % 3)];
 
-    const proposal = await proposeFor(toDrawsCsv('Draw Date,Winning Numbers,Multiplier', generateDraws(powerball, 200), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv('Draw Date,Winning Numbers,Multiplier', generateDraws(powerball, 200), toCells),
+    );
 
     expect(proposal).toMatchObject({ numbers: 'Winning Numbers', bonus: '', pools: '5 of 1–69 + 1 of 1–26' });
   });
@@ -40,17 +43,31 @@ describe('columns', () => {
   test('a bonus column follows a cell of main numbers', async () => {
     const toCells = (draw) => [padNumbers(draw.slice(0, 5)), draw[5]];
 
-    const proposal = await proposeFor(toDrawsCsv('Numbers,Mega Ball', generateDraws(getPresetGame('Mega Millions'), 300), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv('Numbers,Mega Ball', generateDraws(getPresetGame('Mega Millions'), 300), toCells),
+    );
 
-    expect(proposal).toMatchObject({ numbers: 'Numbers', bonus: 'Mega Ball', pools: '5 of 1–70 + 1 of 1–24' });
+    expect(proposal).toMatchObject({
+      numbers: 'Numbers',
+      bonus: 'Mega Ball',
+      pools: '5 of 1–70 + 1 of 1–24',
+    });
   });
 
   test('two star columns are the bonus, and summaries, winner counts and a deadline are ignored', async () => {
     const header =
       'date_de_forclusion,date_de_tirage,boule_1,boule_2,boule_3,boule_4,boule_5,étoile_1,étoile_2,boules_gagnantes,nombre_de_gagnant_au_rang1_Etoile+';
-    const toCells = (draw, index) => [getDrawDay(index + 9), getDrawDay(index), ...draw, `-${draw.slice(0, 5).join('-')}-`, index % 4];
+    const toCells = (draw, index) => [
+      getDrawDay(index + 9),
+      getDrawDay(index),
+      ...draw,
+      `-${draw.slice(0, 5).join('-')}-`,
+      index % 4,
+    ];
 
-    const proposal = await proposeFor(toDrawsCsv(header, generateDraws(getPresetGame('EuroMillions'), 100), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv(header, generateDraws(getPresetGame('EuroMillions'), 100), toCells),
+    );
 
     expect(proposal).toMatchObject({
       numbers: 'boule_1,boule_2,boule_3,boule_4,boule_5',
@@ -64,13 +81,22 @@ describe('columns', () => {
     const header = 'Ball 1,Ball 2,Ball 3,Ball 4,Ball 5,Ball 6,Bonus Ball,Ball Set,DrawNumber';
     const toCells = (draw, index) => [...draw, 1 + (index % 8), index + 1];
 
-    const proposal = await proposeFor(toDrawsCsv(header, generateDraws(getPresetGame('UK Lotto'), 52), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv(header, generateDraws(getPresetGame('UK Lotto'), 52), toCells),
+    );
 
     expect(proposal).toMatchObject({ bonus: 'Bonus Ball', pools: '6 of 1–59 + 1 bonus' });
   });
 
   test('a file without a header and with unsorted balls shows its bonus by its repeats', async () => {
-    const toCells = (draw, index) => ['Game', 1 + (index % 12), 2000 + index, ...rotateNumbers(draw.slice(0, 5), index), draw[5], 2 + (index % 4)];
+    const toCells = (draw, index) => [
+      'Game',
+      1 + (index % 12),
+      2000 + index,
+      ...rotateNumbers(draw.slice(0, 5), index),
+      draw[5],
+      2 + (index % 4),
+    ];
     const content = toDrawsCsv('', generateDraws(powerball, 300), toCells).trimStart();
 
     const proposal = await proposeFor(content, { hasHeader: false });
@@ -89,19 +115,29 @@ describe('columns', () => {
   test('a falling draw counter shows that the newest draw is first', async () => {
     const toCells = (draw, index) => [900 - index, ...draw];
 
-    const proposal = await proposeFor(toDrawsCsv('Draw,N1,N2,N3,N4,N5,N6', generateDraws(DEFAULT_GAME, 40), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv('Draw,N1,N2,N3,N4,N5,N6', generateDraws(DEFAULT_GAME, 40), toCells),
+    );
 
     expect(proposal.isNewestFirst).toBe(true);
   });
 
   test('a bonus that the lottery has dropped gives way to the current one', async () => {
     const game = { ...DEFAULT_GAME, bonusMin: 0, bonusMax: 9, bonusPick: 1 };
-    const toCells = (draw, index) => [...draw.slice(0, 6), ...(index < 300 ? [draw[6] + 1, ''] : ['', draw[6]])];
+    const toCells = (draw, index) => [
+      ...draw.slice(0, 6),
+      ...(index < 300 ? [draw[6] + 1, ''] : ['', draw[6]]),
+    ];
     const header = 'Zahl1,Zahl2,Zahl3,Zahl4,Zahl5,Zahl6,Zusatzzahl,Superzahl';
 
     const proposal = await proposeFor(toDrawsCsv(header, generateDraws(game, 600), toCells));
 
-    expect(proposal).toMatchObject({ bonus: 'Superzahl', pools: '6 of 1–49 + 1 of 0–9', drawCount: 300, invalidRowCount: 0 });
+    expect(proposal).toMatchObject({
+      bonus: 'Superzahl',
+      pools: '6 of 1–49 + 1 of 0–9',
+      drawCount: 300,
+      invalidRowCount: 0,
+    });
   });
 
   test.each([
@@ -110,7 +146,9 @@ describe('columns', () => {
     ['one cell with leading zeros', 'Winning number', (draw) => [draw.join('')]],
     ['one cell without leading zeros', 'Winning number', (draw) => [Number(draw.join(''))]],
   ])('digits in %s are a digit game', async (_, header, toCells) => {
-    const proposal = await proposeFor(toDrawsCsv(header, generateDraws(getPresetGame('Pick 3'), 200), toCells));
+    const proposal = await proposeFor(
+      toDrawsCsv(header, generateDraws(getPresetGame('Pick 3'), 200), toCells),
+    );
 
     expect(proposal).toMatchObject({ pools: '3 of 0–9, with repeats', drawCount: 200 });
   });
@@ -124,13 +162,17 @@ describe('columns', () => {
 });
 
 describe('pools', () => {
-  const joinEras = (...eras) => eras.flatMap(([game, drawCount], index) => generateDraws(game, drawCount, `era ${index}`));
+  const joinEras = (...eras) =>
+    eras.flatMap(([game, drawCount], index) => generateDraws(game, drawCount, `era ${index}`));
   const toDatedFrom = (firstDate) => (draw, index) => [getDrawDay(index, firstDate), ...draw];
 
   test('an unusual pool is read from the draws', async () => {
     const draws = generateDraws({ ...DEFAULT_GAME, mainMax: 37 }, 100);
 
-    expect(await proposeFor(toDrawsCsv(SIX_BALL_HEADER, draws))).toMatchObject({ pools: '6 of 1–37', startDay: null });
+    expect(await proposeFor(toDrawsCsv(SIX_BALL_HEADER, draws))).toMatchObject({
+      pools: '6 of 1–37',
+      startDay: null,
+    });
   });
 
   test('a few draws that miss the top numbers take the pools of a known lottery', async () => {
@@ -152,7 +194,10 @@ describe('pools', () => {
     ['grew', 45, 52],
     ['shrank', 52, 45],
   ])('the draws before a pool %s are left out', async (_, olderMax, mainMax) => {
-    const draws = joinEras([{ ...DEFAULT_GAME, mainMax: olderMax }, 1000], [{ ...DEFAULT_GAME, mainMax }, 100]);
+    const draws = joinEras(
+      [{ ...DEFAULT_GAME, mainMax: olderMax }, 1000],
+      [{ ...DEFAULT_GAME, mainMax }, 100],
+    );
 
     const { pools, drawCount, invalidRowCount } = await proposeFor(toDrawsCsv(SIX_BALL_HEADER, draws));
 
@@ -175,16 +220,24 @@ describe('pools', () => {
       [powerball, 300],
     );
 
-    const proposal = await proposeFor(toDrawsCsv(POWERBALL_HEADER, draws, toDatedFrom(Date.UTC(2015, 9, 7 - 300 * 7))));
+    const proposal = await proposeFor(
+      toDrawsCsv(POWERBALL_HEADER, draws, toDatedFrom(Date.UTC(2015, 9, 7 - 300 * 7))),
+    );
 
-    expect(proposal).toMatchObject({ pools: '5 of 1–69 + 1 of 1–26', startDay: '2015-10-07', drawCount: 300 });
+    expect(proposal).toMatchObject({
+      pools: '5 of 1–69 + 1 of 1–26',
+      startDay: '2015-10-07',
+      drawCount: 300,
+    });
   });
 
   test('a bonus pool that lately lost one number is recognized from the preset', async () => {
     const game = getPresetGame('Mega Millions');
     const draws = joinEras([{ ...game, bonusMax: 25 }, 400], [game, 60]);
 
-    const proposal = await proposeFor(toDrawsCsv(POWERBALL_HEADER, draws, toDatedFrom(Date.UTC(2025, 3, 8 - 400 * 7))));
+    const proposal = await proposeFor(
+      toDrawsCsv(POWERBALL_HEADER, draws, toDatedFrom(Date.UTC(2025, 3, 8 - 400 * 7))),
+    );
 
     expect(proposal).toMatchObject({ pools: '5 of 1–70 + 1 of 1–24', startDay: '2025-04-08', drawCount: 60 });
   });
