@@ -20,7 +20,11 @@ export function buildFrequencyModel({ type, title, draws, frequencies, invalidRo
     title,
     subtitle: `${describeDraws(draws)} · expected ${formatExpectedCount(expectedCount)} times each`,
     summary: `${ranking[0].number} was drawn most, ${formatCount(ranking[0].count, 'time')}.`,
-    notices: [...describeSkippedRows(invalidRowCount, 'without a valid draw'), NO_PREDICTION_NOTICE],
+    notices: [
+      ...(type === 'lotteryRanking' ? ['The line marks the expected count.'] : []),
+      ...describeSkippedRows(invalidRowCount, 'without a valid draw'),
+      NO_PREDICTION_NOTICE,
+    ],
     isSampled: false,
     expectedCount,
     ranking: ranking.map(({ number, count }) => ({ number, count })),

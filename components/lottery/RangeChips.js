@@ -14,7 +14,7 @@ const RangeChips = ({ config: { range, currentPoolsRange }, latestDate, onChange
   const choices = [
     currentPoolsRange && { label: 'Current pools', range: currentPoolsRange },
     { label: 'All draws', range: FULL_RANGE },
-    hasDates && { label: 'Last year', range: createYearRange(latestDate) },
+    hasDates && { label: 'Last 12 months', range: createYearRange(latestDate) },
   ].filter(Boolean);
   const selectedChoice = choices.find((choice) => isSameRange(choice.range, range));
   if (selectedChoice && choices.length === 1) return null;

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { range } from 'd3-array';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, selectStyles } from '../../theme';
@@ -14,6 +14,8 @@ const SCROLL_ANCHORING = { disabled: true };
 const ResultList = ({ rowCount, renderRow, children }) => {
   const styles = useStyles();
   const [pageCount, setPageCount] = useState(1);
+  const shownRowCount = Math.min(rowCount, pageCount * PAGE_ROW_COUNT);
+  const indexes = useMemo(() => range(shownRowCount), [shownRowCount]);
   const renderItem = ({ item: index }) => (
     <View style={styles.column}>
       <View style={selectStyles(styles, 'row', { firstRow: index === 0, lastRow: index === rowCount - 1 })}>
@@ -23,10 +25,10 @@ const ResultList = ({ rowCount, renderRow, children }) => {
   );
   return (
     <FlashList
-      data={range(Math.min(rowCount, pageCount * PAGE_ROW_COUNT))}
+      data={indexes}
       keyExtractor={String}
       renderItem={renderItem}
-      onEndReached={() => setPageCount(pageCount + 1)}
+      onEndReached={shownRowCount < rowCount ? () => setPageCount(pageCount + 1) : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={<View style={[styles.column, styles.header]}>{children}</View>}
       contentContainerStyle={styles.content}

@@ -10,7 +10,7 @@ import {
 import { listMatchLevels } from '../../analysis/lottery/odds';
 import { buildTicketTable } from '../../analysis/lottery/resultTables';
 import { checkTicket, isTicketComplete } from '../../analysis/lottery/ticket';
-import { useQuery } from '../../hooks/useQuery';
+import { useProgressQuery } from '../../hooks/useProgressQuery';
 import { formatCount } from '../../utils/formatNumber';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -34,7 +34,7 @@ const TicketTab = ({ name, results, header, ticket, onChangeTicket }) => {
   const navigation = useNavigation();
   const { game } = results;
   const isComplete = isTicketComplete(game, ticket);
-  const query = useQuery(
+  const query = useProgressQuery(
     useCallback(
       async (options) => (isComplete ? checkTicket(results, ticket, options) : null),
       [isComplete, results, ticket],
@@ -59,7 +59,7 @@ const TicketTab = ({ name, results, header, ticket, onChangeTicket }) => {
         <TicketCard game={game} ticket={ticket} onChange={onChangeTicket} />
       </Section>
       <ErrorBanner error={query.error} onRetry={query.reload} />
-      {isComplete && query.isLoading && <ProgressPanel label="Checking every draw…" progress={null} />}
+      {query.progress !== null && <ProgressPanel label="Checking every draw…" progress={query.progress} />}
       {checkedLevels && <Banner message={describeOutcome(results, checkedLevels)} />}
       <Section
         title={checkedLevels ? 'Matches and odds' : 'Odds'}
