@@ -1,9 +1,11 @@
 // A config with a dataset is that dataset's analysis. One without holds the game of a simulation run.
 
+/** A merged database file can add a second config to a dataset. The earlier one is returned. */
 export async function findDatasetLotteryConfig(executor, datasetId) {
-  const record = await executor.readFirst('SELECT config FROM lottery_configs WHERE dataset_id = ?', [
-    datasetId,
-  ]);
+  const record = await executor.readFirst(
+    'SELECT config FROM lottery_configs WHERE dataset_id = ? ORDER BY rowid',
+    [datasetId],
+  );
   return record ? JSON.parse(record.config) : null;
 }
 
