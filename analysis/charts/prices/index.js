@@ -1,1 +1,4 @@
-export const PRICE_DEFINITIONS = [];
+import { comparisonChart } from './comparison';
+import { liveChart } from './live';
+
+export const PRICE_DEFINITIONS = [liveChart, comparisonChart];
