@@ -1,0 +1,59 @@
+import { AppError } from '../../utils/AppError';
+import { DAY_MS } from '../../utils/formatDate';
+import { liveChart } from '../charts/prices/live';
+import { formatCell } from '../values';
+import { parseDate } from '../values/dates';
+
+// A point is `{ date, price }`, with an ISO date and optionally `open`, `high` and `low`.
+
+const DATE_COLUMN = { name: 'Date', type: 'date', format: {} };
+const CANDLE_NAMES = { open: 'Open', high: 'High', low: 'Low' };
+
+export const parseIsoDate = (text) => parseDate(text, 'ymd');
+
+/** Returns the `points` from day `from` to day `to`, oldest first, or throws if none has a price. */
+export function selectPoints(points, { from, to }) {
+  const startDate = parseIsoDate(from);
+  const endDate = parseIsoDate(to) + DAY_MS;
+  const entries = points
+    .map((point) => ({ point, date: parseIsoDate(point.date) }))
+    .filter(({ date }) => date !== null && date >= startDate && date < endDate);
+  if (!entries.some(({ point }) => Number.isFinite(point.price)))
+    throw new AppError('PRICE_REPLY_EMPTY', `no point from ${from} to ${to} has a price`);
+  if (entries[0].date > entries[entries.length - 1].date) entries.reverse();
+  return entries.sort((first, second) => first.date - second.date).map(({ point }) => point);
+}
+
+// Returns `{ column, values }` for the date and for each kind of price that `points` have.
+function toFields(points) {
+  const toPriceField = (key, name) => ({
+    column: { name, type: 'number', format: {} },
+    values: points.map((point) => point[key] ?? null),
+  });
+  const candleFields = Object.entries(CANDLE_NAMES)
+    .filter(([key]) => key in points[0])
+    .map(([key, name]) => [key, toPriceField(key, name)]);
+  return {
+    date: { column: DATE_COLUMN, values: points.map(({ date }) => parseIsoDate(date)) },
+    ...Object.fromEntries(candleFields),
+    price: toPriceField('price', candleFields.length > 0 ? 'Close' : 'Price'),
+  };
+}
+
+/** Returns the `{ columns, rows }` of a dataset that holds `points`. */
+export function buildPointTable(points) {
+  const fields = Object.values(toFields(points));
+  return {
+    columns: fields.map(({ column }) => column),
+    rows: points.map((_, index) =>
+      fields.map(({ column, values }) => (values[index] === null ? '' : formatCell(values[index], column))),
+    ),
+  };
+}
+
+/** Returns the live chart model of `points`, which are oldest first. */
+export function buildPointModel(assetId, points, config) {
+  const { date, price, open, high, low } = toFields(points);
+  const fields = { xColumnId: date, yColumnIds: [price], openColumnId: open, highColumnId: high, lowColumnId: low };
+  return { ...liveChart.buildChartModel({ config, fields, datasetName: assetId }), type: liveChart.type };
+}
