@@ -34,11 +34,13 @@ export function getPriceFormat(column, unit, prices) {
   return { ...valueFormat, minDecimalCount: Math.max(decimalCount, hasCents ? CENT_DECIMAL_COUNT : 0) };
 }
 
-/** Formats a computed price, such as an average, to the decimals of `priceFormat` and at least two. */
+/** Formats a computed price, such as an average, to five significant digits and at least two decimals. */
 export function formatRoundedPrice(price, priceFormat) {
-  const minDecimalCount = Math.max(CENT_DECIMAL_COUNT, priceFormat.minDecimalCount);
-  const roundedPrice = price === null ? null : Number((price * priceFormat.scale).toFixed(minDecimalCount));
-  return formatValue(roundedPrice, { ...priceFormat, scale: 1, minDecimalCount });
+  if (price === null) return formatValue(null, priceFormat);
+  const scaledPrice = price * priceFormat.scale;
+  const exponent = Number(scaledPrice.toExponential().split('e')[1]);
+  const minDecimalCount = Math.min(MAX_DECIMAL_COUNT, Math.max(CENT_DECIMAL_COUNT, 4 - exponent));
+  return formatValue(Number(scaledPrice.toFixed(minDecimalCount)), { ...priceFormat, scale: 1, minDecimalCount });
 }
 
 /** `0.1234` gives "12.34%" and null gives "n/a". */
