@@ -1,6 +1,7 @@
 import { AppError } from '../../utils/AppError';
 import { DAY_MS } from '../../utils/formatDate';
 import { liveChart } from '../charts/prices/live';
+import { describeDates } from '../charts/prices/priceFields';
 import { formatCell } from '../values';
 import { parseDate } from '../values/dates';
 
@@ -10,6 +11,7 @@ const DATE_COLUMN = { name: 'Date', type: 'date', format: {} };
 const CANDLE_NAMES = { open: 'Open', high: 'High', low: 'Low' };
 
 export const parseIsoDate = (text) => parseDate(text, 'ymd');
+export const describeRequestDates = ({ from, to }) => describeDates(parseIsoDate(from), parseIsoDate(to));
 
 /** Returns the `points` from day `from` to day `to`, oldest first, or throws if none has a price. */
 export function selectPoints(points, { from, to }) {
@@ -24,8 +26,8 @@ export function selectPoints(points, { from, to }) {
   return entries.sort((first, second) => first.date - second.date).map(({ point }) => point);
 }
 
-// Returns `{ column, values }` for the date and for each kind of price that `points` have.
-function toFields(points) {
+/** Returns `{ column, values }` for the date and for each kind of price that `points` have. */
+export function buildPointFields(points) {
   const toPriceField = (key, name) => ({
     column: { name, type: 'number', format: {} },
     values: points.map((point) => point[key] ?? null),
@@ -42,7 +44,7 @@ function toFields(points) {
 
 /** Returns the `{ columns, rows }` of a dataset that holds `points`. */
 export function buildPointTable(points) {
-  const fields = Object.values(toFields(points));
+  const fields = Object.values(buildPointFields(points));
   return {
     columns: fields.map(({ column }) => column),
     rows: points.map((_, index) =>
@@ -51,9 +53,8 @@ export function buildPointTable(points) {
   };
 }
 
-/** Returns the live chart model of `points`, which are oldest first. */
-export function buildPointModel(assetId, points, config) {
-  const { date, price, open, high, low } = toFields(points);
+/** Returns the live chart model for the result of `buildPointFields`. */
+export function buildPointModel(assetId, { date, price, open, high, low }, config) {
   const fields = { xColumnId: date, yColumnIds: [price], openColumnId: open, highColumnId: high, lowColumnId: low };
   return { ...liveChart.buildChartModel({ config, fields, datasetName: assetId }), type: liveChart.type };
 }

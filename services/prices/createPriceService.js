@@ -3,15 +3,16 @@ import { createInitialConfig } from '../../analysis/charts/suggestCharts';
 import { buildPointTable, selectPoints } from '../../analysis/prices/pricePoints';
 import { findCachedPrices, listCachedRequests, saveCachedPrices } from '../../database/priceCacheRepository';
 import { throwIfAborted } from '../../utils/cancellation';
-import { DAY_MS, formatIsoDate } from '../../utils/formatDate';
-import { PRICE_ADDRESS_KEY, validateAssetId, validatePriceAddress } from './priceAddress';
+import { DAY_MS, getLocalToday } from '../../utils/formatDate';
+import { PRICE_ADDRESS_KEY, validatePriceAddress } from './priceAddress';
+import { createPriceRequest } from './priceRequest';
 
 const MAX_CACHE_ENTRY_COUNT = 30;
 const TEST_DAY_COUNT = 90;
 
 const hasColumnType = ({ columns }, type) => columns.some((column) => column.type === type);
 
-/** A request is `{ assetId, from, to }`, with days written as "2024-01-31". */
+/** A `request` comes from `createPriceRequest`. docs/prices.md describes `adapters.priceSource`. */
 export function createPriceService({ adapters, database, changes, services }) {
   const { priceSource, secretStorage } = adapters;
   const getPriceAddress = () => secretStorage.getItem(PRICE_ADDRESS_KEY);
@@ -27,17 +28,16 @@ export function createPriceService({ adapters, database, changes, services }) {
   }
 
   async function fetchPoints({ assetId, from, to }, options) {
-    const points = await priceSource.fetch(validateAssetId(assetId), from, to, options);
+    const points = await priceSource.fetch(assetId, from, to, options);
     throwIfAborted(options.signal);
     return selectPoints(points, { from, to });
   }
 
   /** Returns the recent points of `assetId` from `address`, without storing either. */
   async function testPriceAddress(address, assetId, { signal } = {}) {
-    const [from, to] = [TEST_DAY_COUNT, 0].map((dayCount) =>
-      formatIsoDate(Date.now() - dayCount * DAY_MS).slice(0, 10),
-    );
-    return fetchPoints({ assetId, from, to }, { signal, address: validatePriceAddress(address) });
+    const options = { signal, address: validatePriceAddress(address) };
+    const today = getLocalToday();
+    return fetchPoints(createPriceRequest(assetId, today - TEST_DAY_COUNT * DAY_MS, today), options);
   }
 
   /**
@@ -82,7 +82,36 @@ export function createPriceService({ adapters, database, changes, services }) {
     return { dataset, chart: { datasetId, type: liveChart.type, config } };
   }
 
+  /** Returns the live chart model of the dataset's last year, without candles. */
+  async function loadQuoteModel(datasetId, options) {
+    const { chart } = await loadLiveDraft(datasetId);
+    const { xColumnId, yColumnIds, groupColumnId } = chart.config;
+    const config = { xColumnId, yColumnIds, groupColumnId, range: '1Y' };
+    return services.charts.loadChartModel({ ...chart, config }, options);
+  }
+
+  /** Returns `{ dataset, series }` for each dataset of one asset that has a price column which `chart` lacks. */
+  async function listComparisonCandidates({ datasetId, config, comparedSeries = [] }) {
+    const usedSeries = [{ datasetId, yColumnId: config.yColumnIds?.[0] }, ...comparedSeries];
+    const candidates = [];
+    for (const dataset of await listPriceDatasets()) {
+      const profile = await services.charts.loadProfile(dataset);
+      const isUnused = ({ id }) => !usedSeries.some((series) => series.datasetId === dataset.id && series.yColumnId === id);
+      const columns = profile.columns.filter(isUnused);
+      const { xColumnId, yColumnIds, groupColumnId } = liveChart.mapColumns({
+        ...profile,
+        columns,
+        valueColumns: profile.valueColumns.filter(isUnused),
+      });
+      if (xColumnId && yColumnIds.length > 0 && !groupColumnId)
+        candidates.push({ dataset, series: { datasetId: dataset.id, xColumnId, yColumnId: yColumnIds[0] } });
+    }
+    return candidates;
+  }
+
   return {
+    loadQuoteModel,
+    listComparisonCandidates,
     getPriceAddress,
     savePriceAddress,
     removePriceAddress,

@@ -4,8 +4,7 @@ import { AppError } from '../../utils/AppError';
 
 export const PRICE_ADDRESS_KEY = 'priceAddress';
 // Some iOS versions refuse keychain values above 2,048 bytes.
-export const MAX_ADDRESS_LENGTH = 2000;
-export const MAX_ASSET_ID_LENGTH = 40;
+const MAX_ADDRESS_LENGTH = 2000;
 
 // Browsers percent-encode the braces when an address is copied from them.
 const PLACEHOLDER_PATTERN = /(?:\{|%7B)(asset|from|to)(?:\}|%7D)/gi;
@@ -30,15 +29,6 @@ export function validatePriceAddress(text) {
   const problem = findAddressProblem(address);
   if (problem) throw new AppError('PRICE_ADDRESS_INVALID', `price address is invalid: ${problem}`, { problem });
   return address;
-}
-
-/** Returns the trimmed asset id, or throws `PRICE_ASSET_INVALID`. */
-export function validateAssetId(text) {
-  const assetId = text.trim();
-  // "." and ".." survive encoding and would change the path of the address.
-  if (/^\.*$/.test(assetId) || assetId.length > MAX_ASSET_ID_LENGTH)
-    throw new AppError('PRICE_ASSET_INVALID', `assetId is blank, only dots or over ${MAX_ASSET_ID_LENGTH} characters`);
-  return assetId;
 }
 
 /** Replaces `{asset}`, `{from}` and `{to}` in `address` with the percent-encoded `values`. */

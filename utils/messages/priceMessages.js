@@ -28,15 +28,16 @@ const REPLY_PROBLEMS = {
 
 const OFFLINE_CODES = ['PRICE_SOURCE_UNREACHABLE', 'PRICE_SOURCE_TIMEOUT', 'PRICE_SOURCE_REFUSED'];
 
-/** Returns the heading above the message for a failed price request. */
-export function getPriceFailureTitle(error) {
-  return OFFLINE_CODES.includes(error.code) ? 'Offline – import a CSV instead' : 'No prices came back';
+/** Whether `error` says that the price source was unreachable or refused, and not that its reply was bad. */
+export function isOfflineFailure(error) {
+  return OFFLINE_CODES.includes(error.code);
 }
 
 export const priceMessages = {
   PRICE_ADDRESS_MISSING: () => 'Add a price address in Settings first.',
   PRICE_ADDRESS_INVALID: ({ problem }) => ADDRESS_PROBLEMS[problem],
   PRICE_ASSET_INVALID: () => 'Enter the ID that your price source uses for the asset.',
+  PRICE_DATES_REVERSED: () => 'Choose a day on or after the “From” day.',
   PRICE_SOURCE_UNREACHABLE: () => 'The price source could not be reached.',
   PRICE_SOURCE_TIMEOUT: ({ timeoutMs }) => `The price source did not answer within ${timeoutMs / 1000} seconds.`,
   PRICE_SOURCE_REFUSED: ({ status }) =>
