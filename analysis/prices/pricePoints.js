@@ -13,13 +13,19 @@ const CANDLE_NAMES = { open: 'Open', high: 'High', low: 'Low' };
 export const parseIsoDate = (text) => parseDate(text, 'ymd');
 export const describeRequestDates = ({ from, to }) => describeDates(parseIsoDate(from), parseIsoDate(to));
 
-/** Returns the `points` from day `from` to day `to`, oldest first, or throws if none has a price. */
-export function selectPoints(points, { from, to }) {
+/** Returns `isRequested(epochMs)`, which is true from the start of day `from` to the end of day `to`. */
+export function createRequestedDateTest({ from, to }) {
   const startDate = parseIsoDate(from);
   const endDate = parseIsoDate(to) + DAY_MS;
+  return (epochMs) => epochMs >= startDate && epochMs < endDate;
+}
+
+/** Returns the `points` from day `from` to day `to`, oldest first, or throws if none has a price. */
+export function selectPoints(points, { from, to }) {
+  const isRequested = createRequestedDateTest({ from, to });
   const entries = points
     .map((point) => ({ point, date: parseIsoDate(point.date) }))
-    .filter(({ date }) => date !== null && date >= startDate && date < endDate);
+    .filter(({ date }) => date !== null && isRequested(date));
   if (!entries.some(({ point }) => Number.isFinite(point.price)))
     throw new AppError('PRICE_REPLY_EMPTY', `no point from ${from} to ${to} has a price`);
   if (entries[0].date > entries[entries.length - 1].date) entries.reverse();

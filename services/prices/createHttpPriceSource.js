@@ -26,7 +26,7 @@ export function createHttpPriceSource({
     if (!address) throw new AppError('PRICE_ADDRESS_MISSING', 'secretStorage holds no price address');
     const url = fillPlaceholders(validatePriceAddress(address), { asset: assetId, from, to });
     const bytes = await downloadBytes(fetch, url, { signal, timeoutMs, maxByteCount });
-    return readPriceReply(bytes, { from, to, signal });
+    return readPriceReply(bytes, { from, to }, signal);
   }
 
   return { getSourceId, fetch: fetchPoints };

@@ -20,10 +20,11 @@ const REPLY_PROBLEMS = {
   empty: 'The server’s reply was empty.',
   html: 'The server sent a web page instead of a CSV file.',
   json: 'The server sent JSON instead of a CSV file.',
+  notCsv: 'The server sent a web page or a workbook instead of a CSV file.',
   malformed: 'The server’s reply is not a readable CSV file.',
   noColumns: 'The server’s reply has no date column or no price column.',
   severalAssets: 'The server’s reply holds the prices of several assets.',
-  ambiguousDates: 'The dates in the server’s reply could be day-first or month-first. Choose a longer range.',
+  ambiguousDates: 'The dates in the server’s reply could be day-first or month-first. Ask your provider for dates such as 2024-01-31.',
 };
 
 const OFFLINE_CODES = ['PRICE_SOURCE_UNREACHABLE', 'PRICE_SOURCE_TIMEOUT', 'PRICE_SOURCE_REFUSED'];

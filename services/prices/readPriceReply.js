@@ -1,0 +1,63 @@
+import { findPriceColumns } from '../../analysis/prices/priceColumns';
+import { createRequestedDateTest } from '../../analysis/prices/pricePoints';
+import { createValueParser } from '../../analysis/values';
+import { AppError } from '../../utils/AppError';
+import { isCancellation } from '../../utils/cancellation';
+import { formatIsoDate } from '../../utils/formatDate';
+import { readTable } from '../import/readTable';
+
+// A reply can echo the address, so no error quotes it or keeps the importer's error as its cause.
+const createReplyError = (problem) =>
+  new AppError('PRICE_REPLY_INVALID', `price reply is invalid: ${problem}`, { problem });
+
+async function readCsv(bytes, signal) {
+  let table;
+  try {
+    table = await readTable(bytes, {}, { signal });
+  } catch (error) {
+    if (isCancellation(error)) throw error;
+    if (error.code === 'EMPTY_FILE') throw createReplyError('empty');
+    const kind = error.parameters?.kind;
+    throw createReplyError(kind === 'html' || kind === 'json' ? kind : 'malformed');
+  }
+  if (table.sourceType !== 'csv') throw createReplyError('notCsv');
+  return table;
+}
+
+function parseColumn(rows, column) {
+  const parseValue = createValueParser(column);
+  return rows.map((cells) => parseValue(cells[column.index]));
+}
+
+// Nobody can be asked whether 02/03 is in February or March, but the requested days often tell.
+function parseDates({ rows, questions }, column, request) {
+  const question = questions.find(({ key, columnNames }) => key === 'dateOrder' && columnNames.includes(column.name));
+  if (!question) return parseColumn(rows, column);
+  const isRequested = createRequestedDateTest(request);
+  const readings = question.choices
+    .map((dateOrder) => parseColumn(rows, { ...column, format: { ...column.format, dateOrder } }))
+    .filter((dates) => dates.every((date) => date === null || isRequested(date)));
+  if (new Set(readings.map(String)).size !== 1) throw createReplyError('ambiguousDates');
+  return readings[0];
+}
+
+/** Reads the CSV in `bytes` into the points of `request`, or throws `PRICE_REPLY_INVALID`. */
+export async function readPriceReply(bytes, request, signal) {
+  const table = await readCsv(bytes, signal);
+  const { rows } = table;
+  const { date, asset, ...priceColumns } = findPriceColumns(table.columns);
+  if (!date || !priceColumns.price) {
+    const isBareHeader = rows.length === 0 && table.columns.length > 1;
+    if (isBareHeader) return [];
+    throw createReplyError('noColumns');
+  }
+  if (asset && new Set(rows.map((cells) => cells[asset.index])).size > 1) throw createReplyError('severalAssets');
+
+  const priceEntries = Object.entries(priceColumns).map(([key, column]) => [key, parseColumn(rows, column)]);
+  return parseDates(table, date, request).flatMap((epochMs, index) => {
+    if (epochMs === null) return [];
+    const point = { date: formatIsoDate(epochMs) };
+    for (const [key, values] of priceEntries) point[key] = values[index];
+    return point;
+  });
+}
