@@ -19,18 +19,18 @@ export function buildPriceSeries(columns, rowIndexes) {
   const gapIndexes = [];
   let missingCount = 0;
   let previousDate = -Infinity;
-  let hasGap = false;
+  let gapDate = Infinity;
 
   for (let index = 0; index < dates.length; index += 1) {
     const date = dates[index];
     if (date === null || prices[index] === null) {
       missingCount += 1;
-      if (date > previousDate) hasGap = keptIndexes.length > 0;
+      if (date !== null && date > previousDate && date < gapDate) gapDate = date;
     } else if (date > previousDate) {
-      if (hasGap) gapIndexes.push(keptIndexes.length);
+      if (gapDate < date && keptIndexes.length > 0) gapIndexes.push(keptIndexes.length);
       keptIndexes.push(index);
       previousDate = date;
-      hasGap = false;
+      gapDate = Infinity;
     } else if (date === previousDate && !keepsFirstRow) {
       keptIndexes[keptIndexes.length - 1] = index;
     }
