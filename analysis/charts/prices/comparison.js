@@ -1,11 +1,14 @@
 import { bisectRight, max, min, sum } from 'd3-array';
 
-import { MAX_CHART_POINT_COUNT } from '../../../utils/limits';
-import { formatSignedRatio } from '../../prices/priceFormat';
+import { DAY_MS } from '../../../utils/formatDate';
+import { yieldIfDue } from '../../../utils/yieldIfDue';
+import { formatSignedRatio, getPriceFormat } from '../../prices/priceFormat';
 import { findIndexAtDate, resolveRange } from '../../prices/priceRanges';
 import { buildPriceSeries, slicePriceSeries } from '../../prices/priceSeries';
 import { computePriceStatistics } from '../../prices/priceStatistics';
-import { getValueFormat } from '../valueFormat';
+import { buildLineModel } from '../standard/lineModel';
+import { buildLineTable } from '../standard/lineTable';
+import { REBASE_OPTION } from '../standard/rebase';
 import {
   ASSET_ROLE,
   describeDates,
@@ -15,141 +18,136 @@ import {
   LOG_SCALE_NOTICE,
   LOG_SCALE_OPTION,
   mapPriceColumns,
+  NO_PRICES_MESSAGE,
   PRICE_ROLES,
   RANGE_OPTION,
 } from './priceFields';
 
 export const MAX_COMPARED_SERIES_COUNT = 5;
 const MAX_SERIES_COUNT = MAX_COMPARED_SERIES_COUNT + 1;
-const REBASED_FORMAT = { scale: 1, prefix: '', suffix: '', precision: 'rounded', minDecimalCount: 2 };
 
 const getFirstDate = ({ series }) => series.dates[0];
 const getLastDate = ({ series }) => series.dates[series.dates.length - 1];
-const quoteNames = (histories) => histories.map(({ name }) => `“${name}”`).join(', ');
 
-// Returns `{ name, series, missingCount, repeatedCount }` for each asset, and the count of those that do not fit.
-function buildHistories({ fields, rowIndexes, comparedSeries, datasetName }) {
+// Returns `{ name, column, buildSeries }` for each asset of the chart's dataset, then for each compared one.
+function listSources({ fields, rowIndexes, comparedSeries, datasetName }) {
   const [price] = fields.yColumnIds;
   const datasetNames = [datasetName, ...comparedSeries.map((compared) => compared.datasetName)];
   // Two columns of one dataset are told apart by their own names.
-  const getName = (name, { column }) =>
+  const getName = (name, column) =>
     datasetNames.indexOf(name) === datasetNames.lastIndexOf(name) ? name : `${column.name} · ${name}`;
 
   const columns = { dates: fields.xColumnId.values, prices: price.values };
-  const seriesBuilders = [...groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId)];
-  const ownHistories = seriesBuilders
-    .slice(0, MAX_SERIES_COUNT - comparedSeries.length)
-    .map(([asset, buildSeries]) => ({ name: asset || getName(datasetName, price), ...buildSeries() }));
-  const comparedHistories = comparedSeries.map(({ x, y, ...compared }) => {
+  const ownSources = [...groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId)].map(
+    ([asset, buildSeries]) => ({ name: asset || getName(datasetName, price.column), column: price.column, buildSeries }),
+  );
+  const comparedSources = comparedSeries.map(({ x, y, ...compared }) => {
     // A column's type can change after the chart is saved.
     const isUsable = x.column.type === 'date' && y.column.type === 'number';
     const comparedColumns = isUsable ? { dates: x.values, prices: y.values } : { dates: [], prices: [] };
-    return { name: getName(compared.datasetName, y), ...buildPriceSeries(comparedColumns, compared.rowIndexes) };
+    return {
+      name: getName(compared.datasetName, y.column),
+      column: y.column,
+      buildSeries: () => buildPriceSeries(comparedColumns, compared.rowIndexes),
+    };
   });
   return {
-    histories: [...ownHistories, ...comparedHistories],
-    omittedCount: seriesBuilders.length - ownHistories.length,
+    sources: [...ownSources.slice(0, MAX_SERIES_COUNT - comparedSources.length), ...comparedSources],
+    omittedCount: Math.max(0, ownSources.length + comparedSources.length - MAX_SERIES_COUNT),
   };
 }
 
+// The day before the next price, unless both prices are within one day.
+const findGapDate = (previousDate, nextDate) =>
+  nextDate - previousDate > DAY_MS ? nextDate - DAY_MS : Math.floor((previousDate + nextDate) / 2);
+
 // The first price is the one in force on `startDate`, and is drawn there. A null marks each gap.
-function buildLine({ dates, prices, gapIndexes }, startDate, isRebased) {
-  const xValues = [];
-  const yValues = [];
-  let gapCount = 0;
-  for (let index = 0; index < dates.length; index += 1) {
-    if (index === gapIndexes[gapCount]) {
-      gapCount += 1;
-      xValues.push(Math.floor((xValues[xValues.length - 1] + dates[index]) / 2));
-      yValues.push(null);
+function buildLine({ dates, prices, gapIndexes }, startDate) {
+  const xValues = [startDate].concat(dates.slice(1));
+  if (gapIndexes.length === 0) return { xValues, yValues: prices };
+  const gapIndexSet = new Set(gapIndexes);
+  const line = { xValues: [], yValues: [] };
+  xValues.forEach((date, index) => {
+    if (gapIndexSet.has(index)) {
+      line.xValues.push(findGapDate(xValues[index - 1], date));
+      line.yValues.push(null);
     }
-    xValues.push(index === 0 ? startDate : dates[index]);
-    yValues.push(isRebased ? (prices[index] / prices[0]) * 100 : prices[index]);
-  }
-  return { xValues, yValues };
+    line.xValues.push(date);
+    line.yValues.push(prices[index]);
+  });
+  return line;
 }
 
-function buildChartModel(input) {
-  const { config, fields } = input;
-  const { histories: allHistories, omittedCount } = buildHistories(input);
+function describeDisjointDates(histories) {
+  const spans = histories.map(
+    (history) => `“${history.name}” covers ${describeDates(getFirstDate(history), getLastDate(history))}.`,
+  );
+  return `These prices have no dates in common. ${spans.join(' ')}`;
+}
+
+function listNotices(allHistories, omittedCount, isCropped) {
+  return [
+    allHistories.length === 1 && 'Add another dataset under Columns to compare it with this one.',
+    isCropped && 'Only the dates that every series covers are compared.',
+    ...allHistories.map(({ name, series }) => series.dates.length === 0 && `“${name}” has no dates with prices.`),
+    omittedCount > 0 && `A chart holds ${MAX_SERIES_COUNT} series, which leaves out ${omittedCount} more.`,
+    ...describeSkippedPrices({
+      missingCount: sum(allHistories, ({ missingCount }) => missingCount),
+      repeatedCount: sum(allHistories, ({ repeatedCount }) => repeatedCount),
+    }),
+  ].filter(Boolean);
+}
+
+async function buildChartModel(input) {
+  const { config, fields, signal } = input;
+  const { sources, omittedCount } = listSources(input);
+  const allHistories = [];
+  for (const { buildSeries, ...source } of sources) {
+    await yieldIfDue(signal);
+    allHistories.push({ ...source, ...buildSeries() });
+  }
   const histories = allHistories.filter(({ series }) => series.dates.length > 0);
-  const emptyHistories = allHistories.filter(({ series }) => series.dates.length === 0);
   const title = histories.map(({ name }) => name).join(' vs ') || input.datasetName;
-  if (histories.length === 0) return { title, emptyMessage: 'No row has both a date and a price.' };
+  if (histories.length === 0) return { title, emptyMessage: NO_PRICES_MESSAGE };
 
   const firstDate = max(histories, getFirstDate);
   const endDate = min(histories, getLastDate);
-  if (firstDate > endDate) {
-    const spans = histories.map(
-      (history) => `“${history.name}” covers ${describeDates(getFirstDate(history), getLastDate(history))}.`,
-    );
-    return { title, emptyMessage: `These prices have no dates in common. ${spans.join(' ')}` };
-  }
+  if (firstDate > endDate) return { title, emptyMessage: describeDisjointDates(histories) };
 
   const { range, availableRanges, startDate: rangeStart } = resolveRange(config.range, firstDate, endDate);
   const startDate = max(histories, ({ series: { dates } }) => dates[findIndexAtDate(dates, rangeStart)]);
-  const entries = histories.map(({ name, series: history }) => {
-    const { dates } = history;
+  const lines = [];
+  for (const { name, column, series: history } of histories) {
+    await yieldIfDue(signal);
+    const { dates, prices } = history;
     const series = slicePriceSeries(history, findIndexAtDate(dates, startDate), bisectRight(dates, endDate));
-    return { name, series, statistics: computePriceStatistics(series) };
-  });
-  const unrebasableEntries = entries.filter(({ series }) => series.prices[0] <= 0);
-  const isRebased = config.isRebased && unrebasableEntries.length === 0;
-  const isLogScale = config.isLogScale && entries.every(({ statistics }) => statistics.low.price > 0);
-  const isLogRefused = config.isLogScale && !isLogScale;
-  const hasCommonFormat = input.comparedSeries.length === 0 || config.unit;
-  const dateText = describeDates(startDate, endDate);
+    const valueFormat = getPriceFormat(column, config.unit, prices);
+    lines.push({ name, valueFormat, statistics: computePriceStatistics(series), ...buildLine(series, startDate) });
+  }
 
-  return {
+  const isLogScale = config.isLogScale && lines.every(({ statistics }) => statistics.low.price > 0);
+  const isCropped = histories.some(
+    (history) => (range === 'All' && getFirstDate(history) < firstDate) || getLastDate(history) > endDate,
+  );
+  const lineModel = await buildLineModel({
     title,
-    subtitle: [isRebased && 'Rebased to 100', dateText, isLogScale && 'Log scale'].filter(Boolean).join(' · '),
-    summary: `${dateText}: ${entries.map(({ name, statistics }) => `${name} ${formatSignedRatio(statistics.change.ratio)}`).join(', ')}.`,
+    xColumn: fields.xColumnId.column,
+    series: lines,
+    isRebased: config.isRebased,
     notices: [
-      allHistories.length === 1 && 'Add another dataset under Columns to compare it with this one.',
-      histories.some((history) => getFirstDate(history) < firstDate || getLastDate(history) > endDate) &&
-        'Only the dates that every series covers are compared.',
-      config.isRebased &&
-        !isRebased &&
-        `${quoteNames(unrebasableEntries)} starts at zero or less, so prices are not rebased.`,
-      isLogRefused && LOG_SCALE_NOTICE,
-      emptyHistories.length > 0 && `Left out for lack of dates and prices: ${quoteNames(emptyHistories)}.`,
-      omittedCount > 0 && `A chart holds ${MAX_SERIES_COUNT} series; ${omittedCount} more are left out.`,
-      ...describeSkippedPrices({
-        missingCount: sum(histories, ({ missingCount }) => missingCount),
-        repeatedCount: sum(histories, ({ repeatedCount }) => repeatedCount),
-      }),
-    ].filter(Boolean),
-    isSampled: sum(entries, ({ series }) => series.dates.length) > MAX_CHART_POINT_COUNT,
-    valueFormat: isRebased
-      ? REBASED_FORMAT
-      : getValueFormat(hasCommonFormat ? fields.yColumnIds[0].column : null, config.unit),
-    xType: 'date',
-    series: entries.map(({ name, series, statistics }) => ({
-      name,
-      statistics,
-      ...buildLine(series, startDate, isRebased),
-    })),
+      ...(config.isLogScale && !isLogScale ? [LOG_SCALE_NOTICE] : []),
+      ...listNotices(allHistories, omittedCount, isCropped),
+    ],
+  });
+  const dateText = describeDates(startDate, endDate);
+  const changeTexts = lines.map(({ name, statistics }) => `${name} ${formatSignedRatio(statistics.change.ratio)}`);
+  return {
+    ...lineModel,
+    subtitle: [config.isRebased && 'Rebased to 100', dateText, isLogScale && 'Log scale'].filter(Boolean).join(' · '),
+    summary: `Changes over ${dateText}: ${changeTexts.join(', ')}.`,
     range,
     availableRanges,
     isLogScale,
-  };
-}
-
-const PERCENT_FORMAT = { scale: 100, prefix: '', suffix: '%', precision: 'rounded', minDecimalCount: 2 };
-
-function buildTable({ series }) {
-  const figureColumns = ['Change', 'Annualized return', 'Volatility', 'Maximum drawdown'].map((name) => ({
-    name,
-    type: 'number',
-    valueFormat: PERCENT_FORMAT,
-  }));
-  return {
-    columns: [{ name: 'Series', type: 'text' }, ...figureColumns],
-    rowCount: series.length,
-    getRow(index) {
-      const { change, annualizedReturn, volatility, maxDrawdown } = series[index].statistics;
-      return [series[index].name, change.ratio, annualizedReturn, volatility, maxDrawdown?.ratio ?? null];
-    },
   };
 }
 
@@ -159,7 +157,7 @@ export const comparisonChart = {
   description: 'Prices of several datasets',
   icon: 'git-compare-outline',
   roles: [...PRICE_ROLES, ASSET_ROLE],
-  options: [RANGE_OPTION, { key: 'isRebased', label: 'Rebase to 100', defaultValue: true }, LOG_SCALE_OPTION],
+  options: [RANGE_OPTION, { ...REBASE_OPTION, defaultValue: true }, LOG_SCALE_OPTION],
   needsRowIndexes: true,
   getSort: getDateSort,
   mapColumns(profile) {
@@ -167,5 +165,5 @@ export const comparisonChart = {
     return { xColumnId, yColumnIds, groupColumnId };
   },
   buildChartModel,
-  buildTable,
+  buildTable: buildLineTable,
 };

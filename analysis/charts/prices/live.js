@@ -15,6 +15,7 @@ import {
   LOG_SCALE_NOTICE,
   LOG_SCALE_OPTION,
   mapPriceColumns,
+  NO_PRICES_MESSAGE,
   PRICE_ROLES,
   RANGE_OPTION,
 } from './priceFields';
@@ -61,7 +62,7 @@ function buildChartModel({ config, fields, rowIndexes, datasetName }) {
   const asset = assets.includes(config.asset) ? config.asset : assets[0];
   const title = `${asset || datasetName} · ${price.column.name}`;
   const { series: history, ...skippedCounts } = seriesBuilders.get(asset)?.() ?? {};
-  if (!history?.dates.length) return { title, emptyMessage: 'No row has both a date and a price.' };
+  if (!history?.dates.length) return { title, emptyMessage: NO_PRICES_MESSAGE };
 
   const { dates } = history;
   const { range, availableRanges, startDate } = resolveRange(config.range, dates[0], dates[dates.length - 1]);

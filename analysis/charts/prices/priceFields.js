@@ -22,6 +22,8 @@ export const RANGE_OPTION = {
 export const LOG_SCALE_OPTION = { key: 'isLogScale', label: 'Log scale', defaultValue: false };
 export const LOG_SCALE_NOTICE = 'A log scale needs prices above zero, so this range is drawn on a linear scale.';
 
+export const NO_PRICES_MESSAGE = 'No row has both a date and a price.';
+
 export const getDateSort = ({ config }) => ({ columnId: config.xColumnId });
 export const describeDates = (startDate, endDate) => `${formatDay(startDate)} – ${formatDay(endDate)}`;
 

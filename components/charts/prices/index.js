@@ -1,1 +1,8 @@
-export const PRICE_RENDERERS = {};
+import ComparedSeriesFields from './ComparedSeriesFields';
+import ComparisonChart from './ComparisonChart';
+import LiveChart from './LiveChart';
+
+export const PRICE_RENDERERS = {
+  live: { Renderer: LiveChart },
+  comparison: { Renderer: ComparisonChart, Settings: ComparedSeriesFields },
+};
