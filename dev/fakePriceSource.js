@@ -11,7 +11,10 @@ const roundToCents = (price) => Number(price.toFixed(2));
 
 function getClose(day) {
   const waves =
-    0.16 * Math.sin(day / 140) + 0.05 * Math.sin(day / 23) + 0.015 * Math.sin(day / 3.7) + 0.008 * Math.sin(day * 1.9);
+    0.16 * Math.sin(day / 140) +
+    0.05 * Math.sin(day / 23) +
+    0.015 * Math.sin(day / 3.7) +
+    0.008 * Math.sin(day * 1.9);
   return roundToCents(60 * Math.exp(day / 4000 + waves));
 }
 

@@ -15,7 +15,8 @@ export function useReplay(lastIndex) {
   const [speed, setSpeed] = useState(1);
   const isFocused = useIsScreenFocused();
 
-  const pause = () => setPosition((current) => (current.isPlaying ? { ...current, isPlaying: false } : current));
+  const pause = () =>
+    setPosition((current) => (current.isPlaying ? { ...current, isPlaying: false } : current));
   if (isPlaying && !isFocused) pause();
 
   useEffect(() => {

@@ -18,7 +18,11 @@ const DatasetPricesScreen = ({ route }) => {
   if (query.data) return <DatasetPriceChart key={query.data.dataset.id} {...query.data} />;
   return (
     <Screen title="Live chart">
-      <QueryView query={query} loadingMessage="Drawing the chart…" errorTitle="The chart could not be opened" />
+      <QueryView
+        query={query}
+        loadingMessage="Drawing the chart…"
+        errorTitle="The chart could not be opened"
+      />
     </Screen>
   );
 };

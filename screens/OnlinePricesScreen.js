@@ -22,7 +22,10 @@ const OnlinePricesScreen = ({ navigation, route }) => {
     useCallback((options) => prices.fetchPrices(request, options), [prices, request]),
   );
 
-  if (data) return <OnlinePriceChart assetId={request.assetId} result={data} isRetrying={isLoading} onRetry={reload} />;
+  if (data)
+    return (
+      <OnlinePriceChart assetId={request.assetId} result={data} isRetrying={isLoading} onRetry={reload} />
+    );
   const isOffline = error && isOfflineFailure(error);
   return (
     <Screen title={request.assetId} subtitle={describeRequestDates(request)}>

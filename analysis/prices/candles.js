@@ -54,7 +54,7 @@ export function buildCandles(series, firstIndex, lastIndex, maxCandleCount = Inf
     PERIODS.find(({ durationMs }) => (dates[lastIndex] - dates[firstIndex]) / durationMs <= maxCandleCount) ??
     PERIODS[PERIODS.length - 1];
   const candles = [];
-  for (let index = firstIndex; index <= lastIndex; ) {
+  for (let index = firstIndex; index <= lastIndex;) {
     const periodEnd = interval.offset(interval.floor(dates[index]), 1).getTime();
     const nextIndex = bisectLeft(dates, periodEnd, index, lastIndex + 1);
     candles.push(buildCandle(series, index, nextIndex - 1));

@@ -11,7 +11,10 @@ test.each([
   ['Date,Adj Close,Close,High,Low,Open,Volume', ['Close', 'Open', 'High', 'Low']],
   ['Date,Close/Last,Volume,Open,High,Low', ['Close/Last', 'Open', 'High', 'Low']],
   ['Date,Price,Open,High,Low,Vol.,Change %', ['Price', 'Open', 'High', 'Low']],
-  ['Date,Open Price,High Price,Low Price,Last Price', ['Last Price', 'Open Price', 'High Price', 'Low Price']],
+  [
+    'Date,Open Price,High Price,Low Price,Last Price',
+    ['Last Price', 'Open Price', 'High Price', 'Low Price'],
+  ],
   ['Date,Open Interest,High,Low,Settle', ['Settle']],
   ['Date,Volume,Adj Close', ['Adj Close']],
   ['DATE,DEXUSEU', ['DEXUSEU']],

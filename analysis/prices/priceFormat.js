@@ -40,7 +40,11 @@ export function formatRoundedPrice(price, priceFormat) {
   const scaledPrice = price * priceFormat.scale;
   const exponent = Number(scaledPrice.toExponential().split('e')[1]);
   const minDecimalCount = Math.min(MAX_DECIMAL_COUNT, Math.max(CENT_DECIMAL_COUNT, 4 - exponent));
-  return formatValue(Number(scaledPrice.toFixed(minDecimalCount)), { ...priceFormat, scale: 1, minDecimalCount });
+  return formatValue(Number(scaledPrice.toFixed(minDecimalCount)), {
+    ...priceFormat,
+    scale: 1,
+    minDecimalCount,
+  });
 }
 
 /** `0.1234` gives "12.34%" and null gives "n/a". */

@@ -61,6 +61,12 @@ export function buildPointTable(points) {
 
 /** Returns the live chart model for the result of `buildPointFields`. */
 export function buildPointModel(assetId, { date, price, open, high, low }, config) {
-  const fields = { xColumnId: date, yColumnIds: [price], openColumnId: open, highColumnId: high, lowColumnId: low };
+  const fields = {
+    xColumnId: date,
+    yColumnIds: [price],
+    openColumnId: open,
+    highColumnId: high,
+    lowColumnId: low,
+  };
   return { ...liveChart.buildChartModel({ config, fields, datasetName: assetId }), type: liveChart.type };
 }

@@ -21,5 +21,7 @@ test('a range that is longer than the history gives way to All', () => {
 });
 
 test('the price in force on a Sunday is that of the Friday', () => {
-  expect(findIndexAtDate(['2024-03-14', '2024-03-15', '2024-03-18'].map(toDate), toDate('2024-03-17'))).toBe(1);
+  expect(findIndexAtDate(['2024-03-14', '2024-03-15', '2024-03-18'].map(toDate), toDate('2024-03-17'))).toBe(
+    1,
+  );
 });

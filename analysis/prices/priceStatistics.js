@@ -72,7 +72,8 @@ function computeYearlyReturns({ dates, prices }) {
     const hasPreviousYear = firstIndex > 0 && dates[firstIndex - 1] >= utcYear.offset(yearStart, -1);
     const baseIndex = hasPreviousYear ? firstIndex - 1 : firstIndex;
     if (baseIndex < lastIndex) {
-      const isUnfinished = lastIndex === dates.length - 1 && yearEnd - dates[lastIndex] > YEAR_END_TOLERANCE_MS;
+      const isUnfinished =
+        lastIndex === dates.length - 1 && yearEnd - dates[lastIndex] > YEAR_END_TOLERANCE_MS;
       yearlyReturns.push({
         year: yearStart.getUTCFullYear(),
         ratio: computeChange(prices[baseIndex], prices[lastIndex]).ratio,

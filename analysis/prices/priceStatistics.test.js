@@ -84,7 +84,9 @@ test('a change from a negative price has an amount but no ratio', () => {
 });
 
 test('a negative price leaves volatility undefined and takes the drawdown past 100%', () => {
-  const statistics = computePriceStatistics(createSeries({ '2020-03-02': 20, '2020-04-20': -30, '2020-05-29': 35 }));
+  const statistics = computePriceStatistics(
+    createSeries({ '2020-03-02': 20, '2020-04-20': -30, '2020-05-29': 35 }),
+  );
 
   expect(statistics).toMatchObject({ volatility: null, maxDrawdown: { ratio: -2.5 } });
 });
@@ -96,7 +98,9 @@ test('prices that are never above zero have no return and no drawdown', () => {
 });
 
 test('less than four weeks is not annualized', () => {
-  expect(computePriceStatistics(createSeries({ '2020-01-01': 1, '2020-01-28': 2 })).annualizedReturn).toBeNull();
+  expect(
+    computePriceStatistics(createSeries({ '2020-01-01': 1, '2020-01-28': 2 })).annualizedReturn,
+  ).toBeNull();
 });
 
 test('a single price has no change, volatility or yearly return', () => {

@@ -8,9 +8,21 @@ import IconButton from '../IconButton';
 const ChartActions = ({ isDrawable, isSaved, isSaving, onFullScreen, onExport, onSave }) => (
   <>
     {onFullScreen && (
-      <IconButton icon="expand-outline" size={22} label="Full screen" disabled={!isDrawable} onPress={onFullScreen} />
+      <IconButton
+        icon="expand-outline"
+        size={22}
+        label="Full screen"
+        disabled={!isDrawable}
+        onPress={onFullScreen}
+      />
     )}
-    <IconButton icon="share-outline" size={22} label="Export chart" disabled={!isDrawable} onPress={onExport} />
+    <IconButton
+      icon="share-outline"
+      size={22}
+      label="Export chart"
+      disabled={!isDrawable}
+      onPress={onExport}
+    />
     <Button
       label={isSaved ? 'Saved' : 'Save'}
       variant={isSaved ? 'secondary' : 'primary'}

@@ -22,7 +22,8 @@ const CompareSheet = ({ chart, onChoose, onClose }) => {
         <QueryView query={query}>
           {() => (
             <AppText color="secondaryText">
-              There are no other prices to compare with. Import another price history, or save online prices as a dataset.
+              There are no other prices to compare with. Import another price history, or save online prices
+              as a dataset.
             </AppText>
           )}
         </QueryView>

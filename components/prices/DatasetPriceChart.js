@@ -22,9 +22,20 @@ const ColumnChip = ({ label, type, columns, columnId, onChange }) => {
   const name = options.find(({ value }) => value === columnId)?.label ?? 'None';
   return (
     <>
-      <Chip icon="chevron-down" label={name} aria-label={`${label}: ${name}`} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon="chevron-down"
+        label={name}
+        aria-label={`${label}: ${name}`}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <PickerSheet title={label} options={options} value={columnId} onChange={onChange} onClose={() => setIsOpen(false)} />
+        <PickerSheet
+          title={label}
+          options={options}
+          value={columnId}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );
@@ -42,13 +53,18 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
   const saveTask = useTask();
   const { config } = chart;
 
-  const updateConfig = (fields) => setChart((current) => ({ ...current, config: { ...current.config, ...fields } }));
+  const updateConfig = (fields) =>
+    setChart((current) => ({ ...current, config: { ...current.config, ...fields } }));
 
   // A new option updates the saved chart; another price column or asset is a chart of its own.
   const handleSave = () =>
     saveTask.run(async () => {
       const name = truncateName((await charts.loadChartModel(chart)).title);
-      const id = await charts.saveChart({ ...chart, name, id: savedChart?.name === name ? savedChart.id : undefined });
+      const id = await charts.saveChart({
+        ...chart,
+        name,
+        id: savedChart?.name === name ? savedChart.id : undefined,
+      });
       setSavedChart({ id, name, config });
       showSnackbar({ message: 'Saved to Charts' });
     });
@@ -66,7 +82,11 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
   if (!query.data) {
     return (
       <Screen title="Live chart">
-        <QueryView query={query} loadingMessage="Drawing the chart…" errorTitle="The chart could not be drawn" />
+        <QueryView
+          query={query}
+          loadingMessage="Drawing the chart…"
+          errorTitle="The chart could not be drawn"
+        />
       </Screen>
     );
   }
@@ -98,11 +118,17 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
         {!query.data.emptyMessage && (
           <>
             <Chip icon="git-compare-outline" label="Compare" onPress={() => setIsComparing(true)} />
-            <Chip icon="list-outline" label="View as table" onPress={() => navigation.navigate('ChartTable', { chart })} />
+            <Chip
+              icon="list-outline"
+              label="View as table"
+              onPress={() => navigation.navigate('ChartTable', { chart })}
+            />
           </>
         )}
       </ChipRow>
-      {isComparing && <CompareSheet chart={chart} onChoose={handleCompare} onClose={() => setIsComparing(false)} />}
+      {isComparing && (
+        <CompareSheet chart={chart} onChoose={handleCompare} onClose={() => setIsComparing(false)} />
+      )}
     </PriceChartFrame>
   );
 };

@@ -44,7 +44,12 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
     saveTask.run(async ({ signal }) => {
       const { chart } = await prices.loadLiveDraft(await saveDatasetOnce(signal));
       const name = truncateName(model.title);
-      const id = await charts.saveChart({ ...chart, id: chartId, name, config: { ...chart.config, ...config } });
+      const id = await charts.saveChart({
+        ...chart,
+        id: chartId,
+        name,
+        config: { ...chart.config, ...config },
+      });
       setSaved({ points, datasetId: chart.datasetId, chartId: id, config });
       showSnackbar({ message: 'Saved to Charts, with its prices in Files' });
     });
@@ -68,7 +73,11 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
       )}
       <ChipRow isWrapped contentStyle={{ justifyContent: 'space-between' }}>
         {datasetId ? (
-          <Chip icon="checkmark" label="Open dataset" onPress={() => navigation.navigate('Dataset', { datasetId })} />
+          <Chip
+            icon="checkmark"
+            label="Open dataset"
+            onPress={() => navigation.navigate('Dataset', { datasetId })}
+          />
         ) : (
           <Chip icon="download-outline" label="Save as dataset" onPress={handleSaveDataset} />
         )}

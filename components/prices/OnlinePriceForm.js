@@ -45,7 +45,12 @@ const OnlinePriceForm = ({ recentRequests }) => {
 
   return (
     <ScrollContent>
-      <AssetIdField value={assetId} error={error} onChangeText={createChangeHandler(setAssetId)} onSubmitEditing={handleSubmit} />
+      <AssetIdField
+        value={assetId}
+        error={error}
+        onChangeText={createChangeHandler(setAssetId)}
+        onSubmitEditing={handleSubmit}
+      />
       <CardGrid columnCount={width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1}>
         <DateField label="From" value={startDate} onChange={createChangeHandler(setStartDate)} />
         <DateField

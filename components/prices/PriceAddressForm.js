@@ -85,7 +85,12 @@ const PriceAddressForm = ({ savedAddress }) => {
       ) : (
         <ButtonRow>
           <Button label="Test" variant="secondary" onPress={handleTest} />
-          <Button label={isSaved ? 'Saved' : 'Save'} isBusy={saveTask.isRunning} disabled={isSaved} onPress={handleSave} />
+          <Button
+            label={isSaved ? 'Saved' : 'Save'}
+            isBusy={saveTask.isRunning}
+            disabled={isSaved}
+            onPress={handleSave}
+          />
         </ButtonRow>
       )}
     </>
@@ -94,7 +99,11 @@ const PriceAddressForm = ({ savedAddress }) => {
   return (
     <Screen
       title="Price address"
-      actions={savedAddress ? <IconButton icon="trash-outline" label="Remove address" onPress={() => setIsRemoving(true)} /> : null}
+      actions={
+        savedAddress ? (
+          <IconButton icon="trash-outline" label="Remove address" onPress={() => setIsRemoving(true)} />
+        ) : null
+      }
       footer={footer}
     >
       <ScrollContent>

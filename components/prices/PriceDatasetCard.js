@@ -14,10 +14,20 @@ import ChartThumbnail from '../charts/ChartThumbnail';
 import { getChangeColor } from '../charts/prices/priceColors';
 import Touchable from '../Touchable';
 
-function describeQuote({ series: { prices }, statistics: { change, endDate }, valueFormat, range, asset, priceName }) {
+function describeQuote({
+  series: { prices },
+  statistics: { change, endDate },
+  valueFormat,
+  range,
+  asset,
+  priceName,
+}) {
   return {
     priceText: formatValue(prices[prices.length - 1], valueFormat),
-    changeText: change.ratio === null ? '' : `${formatSignedRatio(change.ratio)} ${range === 'All' ? 'overall' : 'in a year'}`,
+    changeText:
+      change.ratio === null
+        ? ''
+        : `${formatSignedRatio(change.ratio)} ${range === 'All' ? 'overall' : 'in a year'}`,
     changeColor: getChangeColor(change.amount),
     caption: [asset, priceName, formatDay(endDate)].filter(Boolean).join(' · '),
   };
@@ -35,7 +45,10 @@ const PriceDatasetCard = ({ dataset, onPress }) => {
     : { priceText: '–', caption: model?.emptyMessage ?? formatCount(dataset.rowCount, 'row') };
 
   return (
-    <Touchable aria-label={[dataset.name, priceText, changeText, caption].filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable
+      aria-label={[dataset.name, priceText, changeText, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
       <Card style={styles.card}>
         <View>
           <AppText variant="subtitle" numberOfLines={2}>

@@ -21,7 +21,10 @@ const PriceSourceChooser = () => {
   const picker = useImportPicker({ nextRoute: 'DatasetPrices' });
   const Panel = source === 'dataset' ? PriceDatasetList : OnlinePricePanel;
   return (
-    <Screen title="Live chart" actions={<IconButton icon="add" label="Import prices" onPress={picker.pickFiles} />}>
+    <Screen
+      title="Live chart"
+      actions={<IconButton icon="add" label="Import prices" onPress={picker.pickFiles} />}
+    >
       <View style={styles.header}>
         <SegmentedControl label="Price source" options={SOURCE_OPTIONS} value={source} onChange={setSource} />
         <ErrorBanner error={picker.error} />

@@ -27,7 +27,10 @@ afterEach(() => {
 // The loopback server has no certificate, so the request itself is made without TLS.
 const fetchWithoutTls = (url, options) => fetch(url.replace('https:', 'http:'), options);
 
-async function createSource({ address = `${origin}/{asset}.csv?from={from}&to={to}&key=${API_KEY}`, ...options } = {}) {
+async function createSource({
+  address = `${origin}/{asset}.csv?from={from}&to={to}&key=${API_KEY}`,
+  ...options
+} = {}) {
   const secretStorage = createMemoryStorage();
   await secretStorage.setItem(PRICE_ADDRESS_KEY, address);
   return createHttpPriceSource({ secretStorage, fetch: fetchWithoutTls, ...options });
@@ -51,7 +54,9 @@ test('the placeholders are filled with percent-encoded values', async () => {
 });
 
 test('a reply with open, high and low keeps them', async () => {
-  const points = await fetchReply('Date, Close/Last, Volume, Open, High, Low\n01/26/2024, $273.36, 5, $257.26, $278.41, $256.37');
+  const points = await fetchReply(
+    'Date, Close/Last, Volume, Open, High, Low\n01/26/2024, $273.36, 5, $257.26, $278.41, $256.37',
+  );
 
   expect(points).toEqual([{ date: '2024-01-26', price: 273.36, open: 257.26, high: 278.41, low: 256.37 }]);
 });
@@ -76,7 +81,9 @@ test.each([
 });
 
 test('dates that fit the requested days in both orders are refused', async () => {
-  const reply = fetchReply('Date,Close\n01/02/2024,1\n01/03/2024,2', { request: ['ACME', '2024-01-01', '2024-12-31'] });
+  const reply = fetchReply('Date,Close\n01/02/2024,1\n01/03/2024,2', {
+    request: ['ACME', '2024-01-01', '2024-12-31'],
+  });
 
   await expect(reply).rejects.toMatchObject({ parameters: { problem: 'ambiguousDates' } });
 });
@@ -84,13 +91,19 @@ test('dates that fit the requested days in both orders are refused', async () =>
 test.each([
   ['empty', ''],
   ['html', '<!DOCTYPE html><html><body>Please sign in</body></html>'],
-  ['notCsv', '<html><table><tr><th>Date</th><th>Close</th></tr><tr><td>2024-01-02</td><td>1</td></tr></table>'],
+  [
+    'notCsv',
+    '<html><table><tr><th>Date</th><th>Close</th></tr><tr><td>2024-01-02</td><td>1</td></tr></table>',
+  ],
   ['json', '{"error": "unknown symbol"}'],
   ['malformed', 'Date,Close\n2024-01-02,"1\n2024-01-03,2'],
   ['noColumns', 'Exceeded the daily limit'],
   ['severalAssets', 'Symbol,Date,Close\nA,2024-01-02,1\nB,2024-01-02,2'],
 ])('a reply that is %s is an error', async (problem, body) => {
-  await expect(fetchReply(body)).rejects.toMatchObject({ code: 'PRICE_REPLY_INVALID', parameters: { problem } });
+  await expect(fetchReply(body)).rejects.toMatchObject({
+    code: 'PRICE_REPLY_INVALID',
+    parameters: { problem },
+  });
 });
 
 test('a refusal carries its status', async () => {
@@ -103,7 +116,9 @@ test('a refusal carries its status', async () => {
 test('a connection that drops within the body is unreachable, not a shorter history', async () => {
   handleRequest = (_, response) => response.write('date,price\n2024-01-02,1\n', () => response.destroy());
 
-  await expect((await createSource()).fetch(...REQUEST)).rejects.toMatchObject({ code: 'PRICE_SOURCE_UNREACHABLE' });
+  await expect((await createSource()).fetch(...REQUEST)).rejects.toMatchObject({
+    code: 'PRICE_SOURCE_UNREACHABLE',
+  });
 });
 
 test.each([
@@ -131,11 +146,16 @@ test('aborting the signal cancels a pending request', async () => {
   handleRequest = () => controller.abort();
   const source = await createSource();
 
-  await expect(source.fetch(...REQUEST, { signal: controller.signal })).rejects.toMatchObject({ code: 'CANCELLED' });
+  await expect(source.fetch(...REQUEST, { signal: controller.signal })).rejects.toMatchObject({
+    code: 'CANCELLED',
+  });
 });
 
 test.each([
-  ['a network error that quotes the address', { fetch: (url) => Promise.reject(new Error(`cannot load ${url}`)) }],
+  [
+    'a network error that quotes the address',
+    { fetch: (url) => Promise.reject(new Error(`cannot load ${url}`)) },
+  ],
   ['a reply that echoes the address', {}],
 ])('%s does not leak the key', async (_, options) => {
   handleRequest = (request, response) => response.end(`Bad request: "${request.url}`);
@@ -147,7 +167,8 @@ test.each([
 });
 
 test('a tested address takes the place of the stored one', async () => {
-  handleRequest = (request, response) => response.end(`date,price\n2024-01-02,${request.url === '/new/ACME' ? 2 : 1}`);
+  handleRequest = (request, response) =>
+    response.end(`date,price\n2024-01-02,${request.url === '/new/ACME' ? 2 : 1}`);
 
   const points = await (await createSource()).fetch(...REQUEST, { address: `${origin}/new/{asset}` });
 

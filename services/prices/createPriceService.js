@@ -96,7 +96,8 @@ export function createPriceService({ adapters, database, changes, services }) {
     const candidates = [];
     for (const dataset of await listPriceDatasets()) {
       const profile = await services.charts.loadProfile(dataset);
-      const isUnused = ({ id }) => !usedSeries.some((series) => series.datasetId === dataset.id && series.yColumnId === id);
+      const isUnused = ({ id }) =>
+        !usedSeries.some((series) => series.datasetId === dataset.id && series.yColumnId === id);
       const columns = profile.columns.filter(isUnused);
       const { xColumnId, yColumnIds, groupColumnId } = liveChart.mapColumns({
         ...profile,
@@ -122,6 +123,9 @@ export function createPriceService({ adapters, database, changes, services }) {
     loadLiveDraft,
     hasPriceAddress: async () => Boolean(await getPriceAddress()),
     savePointsAsDataset: (assetId, points, options) =>
-      services.datasets.createDataset({ name: assetId, sourceType: 'online', ...buildPointTable(points) }, options),
+      services.datasets.createDataset(
+        { name: assetId, sourceType: 'online', ...buildPointTable(points) },
+        options,
+      ),
   };
 }

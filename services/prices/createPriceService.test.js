@@ -33,12 +33,15 @@ describe.each([
     });
   });
 
-  test.each([{ assetId: 'OTHER' }, { to: '2024-02-29' }])('a request that differs by %j fails', async (fields) => {
-    const { prices, priceSource } = await openPrices({ isCached: true });
-    priceSource.setMode(mode);
+  test.each([{ assetId: 'OTHER' }, { to: '2024-02-29' }])(
+    'a request that differs by %j fails',
+    async (fields) => {
+      const { prices, priceSource } = await openPrices({ isCached: true });
+      priceSource.setMode(mode);
 
-    await expect(prices.fetchPrices({ ...REQUEST, ...fields })).rejects.toMatchObject({ code });
-  });
+      await expect(prices.fetchPrices({ ...REQUEST, ...fields })).rejects.toMatchObject({ code });
+    },
+  );
 });
 
 test('the cache of one source does not answer for another', async () => {
@@ -69,7 +72,9 @@ test('a reply that arrives after a cancellation is not cached', async () => {
   const controller = new AbortController();
   const { prices } = await openPrices({ mode: 'slow', waitForReply: async () => controller.abort() });
 
-  await expect(prices.fetchPrices(REQUEST, { signal: controller.signal })).rejects.toMatchObject({ code: 'CANCELLED' });
+  await expect(prices.fetchPrices(REQUEST, { signal: controller.signal })).rejects.toMatchObject({
+    code: 'CANCELLED',
+  });
   expect((await prices.loadOnlineStatus()).recentRequests).toEqual([]);
 });
 
@@ -86,7 +91,9 @@ test('the cache keeps the 30 most recent requests', async () => {
 
   const { recentRequests } = await prices.loadOnlineStatus();
 
-  expect(recentRequests.map(({ assetId }) => assetId)).toEqual(Array.from({ length: 30 }, (_, index) => `A${30 - index}`));
+  expect(recentRequests.map(({ assetId }) => assetId)).toEqual(
+    Array.from({ length: 30 }, (_, index) => `A${30 - index}`),
+  );
 });
 
 test('points are saved as an online dataset, with a blank for a gap', async () => {
@@ -128,7 +135,11 @@ test('a comparison is offered the datasets that have another price of one asset'
   const { id } = await importContent(context, 'own.csv', 'Date,Close\n2024-01-02,1');
   await importContent(context, 'other.csv', 'Date,Close\n2024-01-02,2');
   await importContent(context, 'undated.csv', 'Item,Price\nTea,2');
-  await importContent(context, 'mixed.csv', `Symbol,Date,Close\n${'A,2024-01-02,1\nB,2024-01-02,2\n'.repeat(2)}`);
+  await importContent(
+    context,
+    'mixed.csv',
+    `Symbol,Date,Close\n${'A,2024-01-02,1\nB,2024-01-02,2\n'.repeat(2)}`,
+  );
   const { chart } = await context.prices.loadLiveDraft(id);
 
   const candidates = await context.prices.listComparisonCandidates(chart);

@@ -4,7 +4,9 @@ import { throwIfAborted } from '../../utils/cancellation';
 async function readBody(response, maxByteCount) {
   const checkSize = (byteCount) => {
     if (byteCount <= maxByteCount) return;
-    throw new AppError('PRICE_REPLY_TOO_LARGE', `response exceeds maxByteCount ${maxByteCount}`, { maxByteCount });
+    throw new AppError('PRICE_REPLY_TOO_LARGE', `response exceeds maxByteCount ${maxByteCount}`, {
+      maxByteCount,
+    });
   };
   checkSize(Number(response.headers.get('content-length')));
   if (!response.body) return new Uint8Array(0);

@@ -27,7 +27,8 @@ function findAddressProblem(address) {
 export function validatePriceAddress(text) {
   const address = text.trim();
   const problem = findAddressProblem(address);
-  if (problem) throw new AppError('PRICE_ADDRESS_INVALID', `price address is invalid: ${problem}`, { problem });
+  if (problem)
+    throw new AppError('PRICE_ADDRESS_INVALID', `price address is invalid: ${problem}`, { problem });
   return address;
 }
 

@@ -21,9 +21,13 @@ test.each([
 });
 
 test('braces that a browser encoded still mark a placeholder', () => {
-  expect(fillPlaceholders('https://example.com/%7Basset%7D', { asset: 'ACME' })).toBe('https://example.com/ACME');
+  expect(fillPlaceholders('https://example.com/%7Basset%7D', { asset: 'ACME' })).toBe(
+    'https://example.com/ACME',
+  );
 });
 
 test.each([' ', '..', 'A'.repeat(41)])('the asset id "%s" is refused', (assetId) => {
-  expect(() => createPriceRequest(assetId, 0, 0)).toThrow(expect.objectContaining({ code: 'PRICE_ASSET_INVALID' }));
+  expect(() => createPriceRequest(assetId, 0, 0)).toThrow(
+    expect.objectContaining({ code: 'PRICE_ASSET_INVALID' }),
+  );
 });

@@ -19,7 +19,13 @@ async function createComparison(ownRows, otherRows, config) {
   const other = await importDraft(context, 'B.csv', `Date,Close\n${otherRows}`);
   const { xColumnId, yColumnIds } = other.config;
   const comparedSeries = [{ datasetId: other.datasetId, xColumnId, yColumnId: yColumnIds[0] }];
-  const chart = { ...own, name: 'A vs B', type: 'comparison', config: { ...own.config, ...config }, comparedSeries };
+  const chart = {
+    ...own,
+    name: 'A vs B',
+    type: 'comparison',
+    config: { ...own.config, ...config },
+    comparedSeries,
+  };
   return { ...context.services, chart, model: await context.services.charts.loadChartModel(chart) };
 }
 
@@ -35,7 +41,9 @@ describe('a live chart', () => {
   });
 
   test('counts the rows that it leaves out', async () => {
-    const { notices } = await loadLiveModel('Date,Close\n2024-01-02,1\n2024-01-02,2\n2024-01-03,.\n2024-01-04,3');
+    const { notices } = await loadLiveModel(
+      'Date,Close\n2024-01-02,1\n2024-01-02,2\n2024-01-03,.\n2024-01-04,3',
+    );
 
     expect(notices).toEqual([
       '1 row without a date or a price is left out.',
@@ -47,7 +55,10 @@ describe('a live chart', () => {
     const content = 'Symbol,Date,Close\nB,2024-01-02,50\nA,2024-01-02,1\nB,2024-01-03,51\nA,2024-01-03,2';
 
     expect(await loadLiveModel(content)).toMatchObject({ assets: ['A', 'B'], series: { prices: [1, 2] } });
-    expect(await loadLiveModel(content, { asset: 'B' })).toMatchObject({ title: 'B · Close', series: { prices: [50, 51] } });
+    expect(await loadLiveModel(content, { asset: 'B' })).toMatchObject({
+      title: 'B · Close',
+      series: { prices: [50, 51] },
+    });
   });
 
   test('starts a range with a whole moving average', async () => {
@@ -60,14 +71,18 @@ describe('a live chart', () => {
   });
 
   test('with a negative price stays linear and says why', async () => {
-    const model = await loadLiveModel('Date,Close\n2020-04-17,18.27\n2020-04-20,-37.63', { isLogScale: true });
+    const model = await loadLiveModel('Date,Close\n2020-04-17,18.27\n2020-04-20,-37.63', {
+      isLogScale: true,
+    });
 
     expect(model.isLogScale).toBe(false);
     expect(model.notices).toEqual([expect.stringContaining('needs prices above zero')]);
   });
 
   test('is sampled beyond 5,000 points, while its statistics use every one', async () => {
-    const model = await loadLiveModel(createDailyCsv('Date,Close', 5001, (index) => (index === 2345 ? 999 : 5)));
+    const model = await loadLiveModel(
+      createDailyCsv('Date,Close', 5001, (index) => (index === 2345 ? 999 : 5)),
+    );
 
     expect(model).toMatchObject({ isSampled: true, statistics: { high: { price: 999 } } });
   });

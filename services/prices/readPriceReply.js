@@ -31,7 +31,9 @@ function parseColumn(rows, column) {
 
 // Nobody can be asked whether 02/03 is in February or March, but the requested days often tell.
 function parseDates({ rows, questions }, column, request) {
-  const question = questions.find(({ key, columnNames }) => key === 'dateOrder' && columnNames.includes(column.name));
+  const question = questions.find(
+    ({ key, columnNames }) => key === 'dateOrder' && columnNames.includes(column.name),
+  );
   if (!question) return parseColumn(rows, column);
   const isRequested = createRequestedDateTest(request);
   const readings = question.choices
@@ -51,7 +53,8 @@ export async function readPriceReply(bytes, request, signal) {
     if (isBareHeader) return [];
     throw createReplyError('noColumns');
   }
-  if (asset && new Set(rows.map((cells) => cells[asset.index])).size > 1) throw createReplyError('severalAssets');
+  if (asset && new Set(rows.map((cells) => cells[asset.index])).size > 1)
+    throw createReplyError('severalAssets');
 
   const priceEntries = Object.entries(priceColumns).map(([key, column]) => [key, parseColumn(rows, column)]);
   return parseDates(table, date, request).flatMap((epochMs, index) => {

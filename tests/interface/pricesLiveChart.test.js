@@ -7,7 +7,9 @@ import { createDailyCsv } from '../support/priceFixtures';
 import { openLiveChart } from '../support/prices';
 
 // The price on day n is 100 + n, so the readout gives the position of a replay.
-const RISING_CSV = createDailyCsv('Date,Open,High,Low,Close', 401, (index) => [99.5, 101, 99, 100].map((price) => price + index));
+const RISING_CSV = createDailyCsv('Date,Open,High,Low,Close', 401, (index) =>
+  [99.5, 101, 99, 100].map((price) => price + index),
+);
 const WAVE_CSV = createDailyCsv('Date,Close', 401, (index) => 100 + (index % 20));
 
 async function openPriceChart(files = { 'fund.csv': RISING_CSV }) {
@@ -248,7 +250,11 @@ describe('a comparison', () => {
 
     await screen.findByRole('button', { name: 'Saved' });
     const [chart] = await services.charts.listCharts();
-    expect(chart).toMatchObject({ type: 'comparison', name: 'fund vs index', comparedSeries: [expect.anything()] });
+    expect(chart).toMatchObject({
+      type: 'comparison',
+      name: 'fund vs index',
+      comparedSeries: [expect.anything()],
+    });
   });
 
   test('loses a dataset that is removed in the builder', async () => {

@@ -13,7 +13,9 @@ const ADDRESS = 'https://example.com/{asset}.csv?key=secret-key-123';
 // Opens the online form in `mode`. `sendReply` ends the wait of the slow mode.
 async function launchOnlineForm({ mode = 'normal', isCached = false } = {}) {
   let resolveReply;
-  const priceSource = createFakePriceSource({ waitForReply: () => new Promise((resolve) => (resolveReply = resolve)) });
+  const priceSource = createFakePriceSource({
+    waitForReply: () => new Promise((resolve) => (resolveReply = resolve)),
+  });
   priceSource.setMode(isCached ? 'normal' : mode);
   const context = await launchApp({ adapters: { priceSource } });
   await openOnlineForm();
@@ -153,7 +155,10 @@ test('saving the chart first saves its prices as an online dataset', async () =>
   const [dataset] = await services.datasets.listDatasets();
   const [chart] = await services.charts.listCharts();
   expect(dataset).toMatchObject({ name: 'ACME', sourceType: 'online' });
-  expect(await services.charts.loadChartModel(chart)).toMatchObject({ title: 'ACME · Close', showsCandles: true });
+  expect(await services.charts.loadChartModel(chart)).toMatchObject({
+    title: 'ACME · Close',
+    showsCandles: true,
+  });
 });
 
 test('saving the dataset and then the chart stores the prices once', async () => {

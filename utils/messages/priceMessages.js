@@ -24,7 +24,8 @@ const REPLY_PROBLEMS = {
   malformed: 'The server’s reply is not a readable CSV file.',
   noColumns: 'The server’s reply has no date column or no price column.',
   severalAssets: 'The server’s reply holds the prices of several assets.',
-  ambiguousDates: 'The dates in the server’s reply could be day-first or month-first. Ask your provider for dates such as 2024-01-31.',
+  ambiguousDates:
+    'The dates in the server’s reply could be day-first or month-first. Ask your provider for dates such as 2024-01-31.',
 };
 
 const OFFLINE_CODES = ['PRICE_SOURCE_UNREACHABLE', 'PRICE_SOURCE_TIMEOUT', 'PRICE_SOURCE_REFUSED'];
@@ -40,7 +41,8 @@ export const priceMessages = {
   PRICE_ASSET_INVALID: () => 'Enter the ID that your price source uses for the asset.',
   PRICE_DATES_REVERSED: () => 'Choose a day on or after the “From” day.',
   PRICE_SOURCE_UNREACHABLE: () => 'The price source could not be reached.',
-  PRICE_SOURCE_TIMEOUT: ({ timeoutMs }) => `The price source did not answer within ${timeoutMs / 1000} seconds.`,
+  PRICE_SOURCE_TIMEOUT: ({ timeoutMs }) =>
+    `The price source did not answer within ${timeoutMs / 1000} seconds.`,
   PRICE_SOURCE_REFUSED: ({ status }) =>
     `The price source refused the request (status ${status}). ${STATUS_ADVICE[status] ?? ''}`.trim(),
   PRICE_REPLY_TOO_LARGE: ({ maxByteCount }) =>

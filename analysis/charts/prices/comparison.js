@@ -39,7 +39,11 @@ function listSources({ fields, rowIndexes, comparedSeries, datasetName }) {
 
   const columns = { dates: fields.xColumnId.values, prices: price.values };
   const ownSources = [...groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId)].map(
-    ([asset, buildSeries]) => ({ name: asset || getName(datasetName, price.column), column: price.column, buildSeries }),
+    ([asset, buildSeries]) => ({
+      name: asset || getName(datasetName, price.column),
+      column: price.column,
+      buildSeries,
+    }),
   );
   const comparedSources = comparedSeries.map(({ x, y, ...compared }) => {
     // A column's type can change after the chart is saved.
@@ -89,7 +93,9 @@ function listNotices(allHistories, omittedCount, isCropped) {
   return [
     allHistories.length === 1 && 'Add another dataset under Columns to compare it with this one.',
     isCropped && 'Only the dates that every series covers are compared.',
-    ...allHistories.map(({ name, series }) => series.dates.length === 0 && `“${name}” has no dates with prices.`),
+    ...allHistories.map(
+      ({ name, series }) => series.dates.length === 0 && `“${name}” has no dates with prices.`,
+    ),
     omittedCount > 0 && `A chart holds ${MAX_SERIES_COUNT} series, which leaves out ${omittedCount} more.`,
     ...describeSkippedPrices({
       missingCount: sum(allHistories, ({ missingCount }) => missingCount),
@@ -122,7 +128,12 @@ async function buildChartModel(input) {
     const { dates, prices } = history;
     const series = slicePriceSeries(history, findIndexAtDate(dates, startDate), bisectRight(dates, endDate));
     const valueFormat = getPriceFormat(column, config.unit, prices);
-    lines.push({ name, valueFormat, statistics: computePriceStatistics(series), ...buildLine(series, startDate) });
+    lines.push({
+      name,
+      valueFormat,
+      statistics: computePriceStatistics(series),
+      ...buildLine(series, startDate),
+    });
   }
 
   const isLogScale = config.isLogScale && lines.every(({ statistics }) => statistics.low.price > 0);
@@ -140,10 +151,14 @@ async function buildChartModel(input) {
     ],
   });
   const dateText = describeDates(startDate, endDate);
-  const changeTexts = lines.map(({ name, statistics }) => `${name} ${formatSignedRatio(statistics.change.ratio)}`);
+  const changeTexts = lines.map(
+    ({ name, statistics }) => `${name} ${formatSignedRatio(statistics.change.ratio)}`,
+  );
   return {
     ...lineModel,
-    subtitle: [config.isRebased && 'Rebased to 100', dateText, isLogScale && 'Log scale'].filter(Boolean).join(' · '),
+    subtitle: [config.isRebased && 'Rebased to 100', dateText, isLogScale && 'Log scale']
+      .filter(Boolean)
+      .join(' · '),
     summary: `Changes over ${dateText}: ${changeTexts.join(', ')}.`,
     range,
     availableRanges,

@@ -115,7 +115,10 @@ function buildTable({ series, averages, priceName, valueFormat, canShowCandles }
       .map(({ label, values }) => ({ name: label, values, valueFormat: averageFormat })),
   ];
   return {
-    columns: [{ name: 'Date', type: 'date' }, ...priceColumns.map(({ values, ...column }) => ({ ...column, type: 'number' }))],
+    columns: [
+      { name: 'Date', type: 'date' },
+      ...priceColumns.map(({ values, ...column }) => ({ ...column, type: 'number' })),
+    ],
     rowCount: series.dates.length,
     getRow: (index) => [series.dates[index], ...priceColumns.map(({ values }) => values[index])],
   };

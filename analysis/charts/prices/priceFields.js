@@ -20,7 +20,8 @@ export const RANGE_OPTION = {
   choices: PRICE_RANGES.map(({ value }) => ({ value, label: value })),
 };
 export const LOG_SCALE_OPTION = { key: 'isLogScale', label: 'Log scale', defaultValue: false };
-export const LOG_SCALE_NOTICE = 'A log scale needs prices above zero, so this range is drawn on a linear scale.';
+export const LOG_SCALE_NOTICE =
+  'A log scale needs prices above zero, so this range is drawn on a linear scale.';
 
 export const NO_PRICES_MESSAGE = 'No row has both a date and a price.';
 

@@ -12,7 +12,8 @@ import SelectField from '../../SelectField';
 const SeriesField = ({ series, onChange, onRemove }) => {
   const { data: dataset } = useDataset(series.datasetId);
   const name = dataset?.name ?? 'Dataset';
-  const listOptions = (type) => dataset?.columns.filter((column) => column.type === type).map(toColumnOption) ?? [];
+  const listOptions = (type) =>
+    dataset?.columns.filter((column) => column.type === type).map(toColumnOption) ?? [];
   return (
     <View style={styles.row}>
       <View style={styles.fields}>
@@ -41,7 +42,11 @@ const ComparedSeriesFields = ({ chart, onChange }) => {
   const [isAdding, setIsAdding] = useState(false);
   const { comparedSeries = [] } = chart;
   const replaceSeries = (index, ...replacements) =>
-    onChange({ comparedSeries: comparedSeries.flatMap((series, position) => (position === index ? replacements : series)) });
+    onChange({
+      comparedSeries: comparedSeries.flatMap((series, position) =>
+        position === index ? replacements : series,
+      ),
+    });
 
   return (
     <>
@@ -54,7 +59,13 @@ const ComparedSeriesFields = ({ chart, onChange }) => {
         />
       ))}
       {comparedSeries.length < MAX_COMPARED_SERIES_COUNT && (
-        <Button label="Add a dataset" icon="add" variant="secondary" isCompact onPress={() => setIsAdding(true)} />
+        <Button
+          label="Add a dataset"
+          icon="add"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsAdding(true)}
+        />
       )}
       {isAdding && (
         <CompareSheet

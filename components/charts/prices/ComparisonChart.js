@@ -10,7 +10,13 @@ const ComparisonChart = ({ model, mode, width, height, onChangeConfig }) => {
   const plotHeight = mode === 'fullScreen' ? height - MIN_TARGET_SIZE : height;
   return (
     <View>
-      <LineChart model={model} mode={mode} width={width} height={plotHeight} onChangeConfig={onChangeConfig} />
+      <LineChart
+        model={model}
+        mode={mode}
+        width={width}
+        height={plotHeight}
+        onChangeConfig={onChangeConfig}
+      />
       <RangeChips model={model} onChangeConfig={onChangeConfig} />
       {(mode === 'card' || mode === 'export') && <ComparisonStatistics series={model.series} />}
     </View>

@@ -19,7 +19,15 @@ const FigureRow = ({ cells, variant }) => {
   return (
     <View style={styles.row}>
       {cells.map(({ text, color }, index) => (
-        <AppText key={index} variant={variant} color={color} isTabular numberOfLines={1} adjustsFontSizeToFit style={styles.cell}>
+        <AppText
+          key={index}
+          variant={variant}
+          color={color}
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.cell}
+        >
           {text}
         </AppText>
       ))}
@@ -56,7 +64,10 @@ const ComparisonStatistics = ({ series }) => {
   return (
     <View style={styles.table}>
       <View aria-hidden>
-        <FigureRow cells={FIGURES.map(({ label }) => ({ text: label, color: 'secondaryText' }))} variant="caption" />
+        <FigureRow
+          cells={FIGURES.map(({ label }) => ({ text: label, color: 'secondaryText' }))}
+          variant="caption"
+        />
       </View>
       {series.map(renderSeries)}
     </View>

@@ -1,14 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { describeDates } from '../../../analysis/charts/prices/priceFields';
+import { spacing } from '../../../theme/tokens';
+import Section from '../../Section';
+import LiveExportPage from './LiveExportPage';
 import PriceExplorer from './PriceExplorer';
 import PriceMarks from './PriceMarks';
 import PriceOptionChips from './PriceOptionChips';
-import PricePlot from './PricePlot';
-import PriceReadout from './PriceReadout';
 import { buildRangeScene } from './priceScenes';
 import PriceStatistics from './PriceStatistics';
 import RangeChips from './RangeChips';
+import YearlyReturns from './YearlyReturns';
 
 const Thumbnail = ({ model, width, height }) => (
   <Svg width={width} height={height}>
@@ -16,20 +19,22 @@ const Thumbnail = ({ model, width, height }) => (
   </Svg>
 );
 
-const ExportPage = ({ model, width, height }) => {
-  const scene = buildRangeScene(model, { width, height, hasLabels: true });
+const Figures = ({ model, width }) => {
+  const { startDate, endDate, yearlyReturns } = model.statistics;
   return (
-    <View>
-      <PriceReadout model={model} scene={scene} index={scene.latestIndex} width={width} />
-      <PricePlot model={model} scene={scene} />
-      <PriceStatistics model={model} width={width} isExport />
+    <View style={styles.figures}>
+      <Section title="Statistics" description={`${model.priceName}, ${describeDates(startDate, endDate)}`}>
+        <PriceStatistics model={model} width={width} />
+      </Section>
+      {yearlyReturns.length > 0 && <YearlyReturns yearlyReturns={yearlyReturns} />}
     </View>
   );
 };
 
-const LiveChart = ({ model, mode, width, height, onChangeConfig }) => {
+const LiveChart = ({ model, mode, width, height, pageIndex, onChangeConfig }) => {
   if (mode === 'thumbnail') return <Thumbnail model={model} width={width} height={height} />;
-  if (mode === 'export') return <ExportPage model={model} width={width} height={height} />;
+  if (mode === 'export')
+    return <LiveExportPage model={model} width={width} height={height} pageIndex={pageIndex} />;
 
   const isFullScreen = mode === 'fullScreen';
   const { dates } = model.series;
@@ -44,12 +49,18 @@ const LiveChart = ({ model, mode, width, height, onChangeConfig }) => {
         height={height}
         rangeChips={<RangeChips model={model} onChangeConfig={onChangeConfig} />}
         optionChips={
-          onChangeConfig && <PriceOptionChips model={model} isWrapped={!isFullScreen} onChangeConfig={onChangeConfig} />
+          onChangeConfig && (
+            <PriceOptionChips model={model} isWrapped={!isFullScreen} onChangeConfig={onChangeConfig} />
+          )
         }
       />
-      {!isFullScreen && <PriceStatistics model={model} width={width} />}
+      {!isFullScreen && <Figures model={model} width={width} />}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  figures: { gap: spacing.gutter, marginTop: spacing.lg },
+});
 
 export default LiveChart;

@@ -38,10 +38,12 @@ const PriceExplorer = ({ model, isFullScreen, width, height, rangeChips, optionC
   const [selectedIndex, toggleSelection, setSelection] = useSelection(scene);
   const isLandscape = isFullScreen && width > height && width > 2 * SIDE_PANEL_WIDTH - spacing.xxl;
 
-  const selectPoint = (select) => ({ x }) => {
-    replay.pause();
-    select(scene.findIndex(x));
-  };
+  const selectPoint =
+    (select) =>
+    ({ x }) => {
+      replay.pause();
+      select(scene.findIndex(x));
+    };
 
   const readout = (
     <PriceReadout

@@ -21,7 +21,13 @@ const PriceLine = ({ series, scene, strokeWidth }) => {
         </LinearGradient>
       </Defs>
       <Path d={fillPath} fill={`url(#${gradientId})`} />
-      <Path testID="price-line" d={linePath} stroke={colors.primary} strokeWidth={strokeWidth} {...LINE_STYLE} />
+      <Path
+        testID="price-line"
+        d={linePath}
+        stroke={colors.primary}
+        strokeWidth={strokeWidth}
+        {...LINE_STYLE}
+      />
     </>
   );
 };
@@ -29,8 +35,14 @@ const PriceLine = ({ series, scene, strokeWidth }) => {
 // Rising candles are hollow and falling ones solid, so that colour is not the only cue.
 const Candles = ({ scene }) => {
   const { colors } = useTheme();
-  const risingPath = buildCandlePath(scene, scene.candles.filter(({ open, close }) => close >= open));
-  const fallingPath = buildCandlePath(scene, scene.candles.filter(({ open, close }) => close < open));
+  const risingPath = buildCandlePath(
+    scene,
+    scene.candles.filter(({ open, close }) => close >= open),
+  );
+  const fallingPath = buildCandlePath(
+    scene,
+    scene.candles.filter(({ open, close }) => close < open),
+  );
   return (
     <>
       {risingPath ? (
@@ -50,7 +62,11 @@ const PriceMarks = ({ model: { series, averages }, scene }) => {
   const strokeWidth = scene.indexes.length > scene.layout.width ? 1.5 : 2;
   return (
     <>
-      {scene.candles ? <Candles scene={scene} /> : <PriceLine series={series} scene={scene} strokeWidth={strokeWidth} />}
+      {scene.candles ? (
+        <Candles scene={scene} />
+      ) : (
+        <PriceLine series={series} scene={scene} strokeWidth={strokeWidth} />
+      )}
       {averages.map(({ label, values }, index) => {
         const linePath = values && buildLinePaths(scene, series, values).linePath;
         return linePath ? (

@@ -42,7 +42,11 @@ const PriceOptionChips = ({ model, isWrapped, onChangeConfig }) => {
             onPress={() => onChangeConfig({ showsCandles: !model.showsCandles })}
           />
         )}
-        <Chip label="Log" isSelected={isLogRequested} onPress={() => onChangeConfig({ isLogScale: !isLogRequested })} />
+        <Chip
+          label="Log"
+          isSelected={isLogRequested}
+          onPress={() => onChangeConfig({ isLogScale: !isLogRequested })}
+        />
         {model.averages.map(({ label, optionKey, values }, index) => (
           <Chip
             key={optionKey}

@@ -27,7 +27,11 @@ const PriceReadout = ({ model, scene, index, width, onClearSelection }) => {
   }));
   const averageItems = averages.flatMap(({ label, values }, averageIndex) =>
     values
-      ? { label, value: formatRoundedPrice(values[index], valueFormat), color: getAverageColor(theme, averageIndex) }
+      ? {
+          label,
+          value: formatRoundedPrice(values[index], valueFormat),
+          color: getAverageColor(theme, averageIndex),
+        }
       : [],
   );
 
@@ -38,12 +42,23 @@ const PriceReadout = ({ model, scene, index, width, onClearSelection }) => {
           <AppText testID="price" variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
             {formatValue(price, valueFormat)}
           </AppText>
-          <AppText variant="labelStrong" color={getChangeColor(change.amount)} isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="labelStrong"
+            color={getChangeColor(change.amount)}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatChange(change, valueFormat)}
           </AppText>
         </View>
         {onClearSelection && (
-          <IconButton icon="close-circle" label="Show the latest price" color="icon" onPress={onClearSelection} />
+          <IconButton
+            icon="close-circle"
+            label="Show the latest price"
+            color="icon"
+            onPress={onClearSelection}
+          />
         )}
       </View>
       <ChartReadout

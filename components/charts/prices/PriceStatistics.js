@@ -1,15 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
 import { describeDates } from '../../../analysis/charts/prices/priceFields';
 import { formatValue } from '../../../analysis/charts/valueFormat';
 import { formatRatio, formatSignedPrice, formatSignedRatio } from '../../../analysis/prices/priceFormat';
-import { spacing } from '../../../theme/tokens';
 import { formatDay } from '../../../utils/formatDate';
 import CardGrid from '../../CardGrid';
-import Section from '../../Section';
 import StatisticCard from '../../StatisticCard';
 import { getChangeColor } from './priceColors';
-import YearlyReturns from './YearlyReturns';
 
 const MIN_THREE_COLUMN_WIDTH = 480;
 
@@ -49,25 +44,13 @@ function listFigures({ change, annualizedReturn, volatility, maxDrawdown, high, 
   ];
 }
 
-/** The figures of a live chart's range, and its returns by year. */
-const PriceStatistics = ({ model: { statistics, valueFormat, priceName }, width }) => (
-  <View style={styles.statistics}>
-    <Section
-      title="Statistics"
-      description={`${priceName}, ${describeDates(statistics.startDate, statistics.endDate)}`}
-    >
-      <CardGrid columnCount={width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2}>
-        {listFigures(statistics, valueFormat).map((figure) => (
-          <StatisticCard key={figure.label} {...figure} />
-        ))}
-      </CardGrid>
-    </Section>
-    {statistics.yearlyReturns.length > 0 && <YearlyReturns yearlyReturns={statistics.yearlyReturns} />}
-  </View>
+/** The figures of a live chart's range. */
+const PriceStatistics = ({ model: { statistics, valueFormat }, width }) => (
+  <CardGrid columnCount={width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2}>
+    {listFigures(statistics, valueFormat).map((figure) => (
+      <StatisticCard key={figure.label} {...figure} />
+    ))}
+  </CardGrid>
 );
-
-const styles = StyleSheet.create({
-  statistics: { gap: spacing.gutter, marginTop: spacing.lg },
-});
 
 export default PriceStatistics;

@@ -39,9 +39,20 @@ const ReplayControls = ({ replay }) => {
           onPress={isPlaying ? replay.pause : replay.play}
           style={styles.play}
         />
-        <IconButton icon="play-skip-back" size={20} label="Restart" onPress={replay.restart} style={styles.restart} />
+        <IconButton
+          icon="play-skip-back"
+          size={20}
+          label="Restart"
+          onPress={replay.restart}
+          style={styles.restart}
+        />
         <View style={styles.speed}>
-          <SegmentedControl label="Speed" options={SPEED_OPTIONS} value={replay.speed} onChange={replay.setSpeed} />
+          <SegmentedControl
+            label="Speed"
+            options={SPEED_OPTIONS}
+            value={replay.speed}
+            onChange={replay.setSpeed}
+          />
         </View>
       </View>
     </View>

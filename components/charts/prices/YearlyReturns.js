@@ -14,7 +14,8 @@ const INITIAL_YEAR_COUNT = 10;
 
 const formatDayWithoutYear = (date) => formatDay(date).replace(/ \S+$/, '');
 
-function describePartialYear({ startDate, endDate }) {
+/** Returns "from 1 Mar", "to 28 Jun", both, or '' for a whole year. */
+export function describePartialYear({ startDate, endDate }) {
   const parts = [
     startDate !== null && `from ${formatDayWithoutYear(startDate)}`,
     endDate !== null && `to ${formatDayWithoutYear(endDate)}`,
@@ -47,7 +48,13 @@ const YearRow = ({ yearlyReturn, minRatio, maxRatio }) => {
           ) : null}
         </View>
         <View style={styles.value}>
-          <AppText variant="labelStrong" color={getChangeColor(ratio)} isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="labelStrong"
+            color={getChangeColor(ratio)}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {ratioText}
           </AppText>
         </View>
@@ -70,7 +77,12 @@ const YearlyReturns = ({ yearlyReturns }) => {
     <Section title="Returns by year">
       <View>
         {shownReturns.map((yearlyReturn) => (
-          <YearRow key={yearlyReturn.year} yearlyReturn={yearlyReturn} minRatio={min(ratios)} maxRatio={max(ratios)} />
+          <YearRow
+            key={yearlyReturn.year}
+            yearlyReturn={yearlyReturn}
+            minRatio={min(ratios)}
+            maxRatio={max(ratios)}
+          />
         ))}
       </View>
       {shownReturns.length < yearlyReturns.length && (

@@ -40,9 +40,12 @@ export function buildCandlePath({ layout: { xScale, yScale }, getX }, candles) {
   return candles
     .map(({ lastIndex, open, high, low, close }) => {
       const [x, left, right] = [0, -halfWidth, halfWidth].map((offset) => round(getX(lastIndex) + offset));
-      const [wickTop, top, bottom, wickBottom] = [high, Math.max(open, close), Math.min(open, close), low].map(
-        (price) => round(yScale(price)),
-      );
+      const [wickTop, top, bottom, wickBottom] = [
+        high,
+        Math.max(open, close),
+        Math.min(open, close),
+        low,
+      ].map((price) => round(yScale(price)));
       return `M${x} ${wickTop}V${top}M${left} ${top}H${right}V${bottom}H${left}ZM${x} ${bottom}V${wickBottom}`;
     })
     .join('');

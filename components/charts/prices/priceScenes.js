@@ -69,7 +69,9 @@ function buildLineScene(model, size, domain, firstIndex, lastIndex) {
 }
 
 function buildCandleScene(model, size, firstIndex, lastIndex) {
-  const maxCandleCount = size.hasLabels ? Math.floor(size.width / MIN_CANDLE_SPACING) : THUMBNAIL_CANDLE_COUNT;
+  const maxCandleCount = size.hasLabels
+    ? Math.floor(size.width / MIN_CANDLE_SPACING)
+    : THUMBNAIL_CANDLE_COUNT;
   const { candles, periodName } = buildCandles(model.series, firstIndex, lastIndex, maxCandleCount);
   const indexes = candles.map((candle) => candle.lastIndex);
   const ticks = listIndexTicks(model.series.dates, firstIndex, lastIndex).map(({ value, label }) => ({

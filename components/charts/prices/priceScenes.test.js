@@ -31,7 +31,11 @@ describe.each([
   });
 
   test.each([0, 30, 200, 217])('at index %i cuts the marks off before the next point', (latestIndex) => {
-    const { getX, offsetX, clipRight } = buildReplayScene(createModel(createWave(400), { showsCandles }), SIZE, latestIndex);
+    const { getX, offsetX, clipRight } = buildReplayScene(
+      createModel(createWave(400), { showsCandles }),
+      SIZE,
+      latestIndex,
+    );
 
     expect(clipRight).toBeGreaterThan(getX(latestIndex) + offsetX - 1e-6);
     expect(clipRight).toBeLessThan(getX(latestIndex + 0.5) + offsetX + 1e-6);
