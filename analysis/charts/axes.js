@@ -90,6 +90,27 @@ export function buildValueAxis(min, max, valueFormat = {}) {
   return { domain: [values[0], values[values.length - 1]], ticks: labelTicks(values, step, valueFormat) };
 }
 
+/**
+ * Like `buildValueAxis`, but an end of the axis stops just past the data where the next tick is
+ * far off, so that lines and points fill the plot.
+ */
+export function buildFittedAxis(min, max, valueFormat = {}) {
+  const [low, high] = widenDomain(min, max, 0.1);
+  const findMultiples = (step) => [Math.round(low / step), Math.round(high / step)];
+  const countTicks = ([first, last]) => last - first + 1;
+  const step = listRoundSteps(high - low, valueFormat.isInteger).find(
+    (candidate) => countTicks(findMultiples(candidate)) <= MAX_Y_TICK_COUNT,
+  );
+  const values = listMultiples(...findMultiples(step), step);
+  if (values.length < MAX_Y_TICK_COUNT - 1) return buildValueAxis(min, max, valueFormat);
+  const [firstTick, lastTick] = [values[0], values[values.length - 1]];
+  const padding = step / 10;
+  return {
+    domain: [low < firstTick ? low - padding : firstTick, high > lastTick ? high + padding : lastTick],
+    ticks: labelTicks(values, step, valueFormat),
+  };
+}
+
 /** Returns an x axis of numbers. The options are a value format, and `isYear` omits separators and suffixes. */
 export function buildNumberAxis(min, max, { isYear = false, ...valueFormat } = {}) {
   const domain = widenDomain(min, max, 1e-3);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildNumberAxis, buildTimeAxis, buildValueAxis } from './axes';
+import { buildFittedAxis, buildNumberAxis, buildTimeAxis, buildValueAxis } from './axes';
 
 const listLabels = (axis) => axis.ticks.map(({ label }) => label);
 const chartValue = fc.oneof(
@@ -48,6 +48,23 @@ describe('buildValueAxis', () => {
         const axis = buildValueAxis(min, max);
         expect([4, 5]).toContain(axis.ticks.length);
         expect(new Set(listLabels(axis)).size).toBe(axis.ticks.length);
+      }),
+    );
+  });
+});
+
+describe('buildFittedAxis', () => {
+  test('spends no tick on a range that the data barely enters', () => {
+    expect(listLabels(buildFittedAxis(-1.6, 35.6))).toEqual(['0', '10', '20', '30', '40']);
+  });
+
+  test('has four or five ticks and holds the data for any range', () => {
+    fc.assert(
+      fc.property(valueRange, ([min, max]) => {
+        const { domain, ticks } = buildFittedAxis(min, max);
+        const tolerance = (domain[1] - domain[0]) / 100;
+        expect([4, 5]).toContain(ticks.length);
+        expect(domain[0] - tolerance <= min && max <= domain[1] + tolerance).toBe(true);
       }),
     );
   });

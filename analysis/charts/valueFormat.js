@@ -1,9 +1,9 @@
-import { max } from 'd3-array';
+import { ascending } from 'd3-array';
 
 import { formatCompactNumber, formatNumber, formatRoundedNumber } from '../../utils/formatNumber';
 
 const FORMATTERS = { full: formatNumber, rounded: formatRoundedNumber, compact: formatCompactNumber };
-const MAX_PADDED_DECIMAL_COUNT = 2;
+const ALIGNED_DECIMAL_COUNT = 2;
 const DECIMAL_SAMPLE_SIZE = 50;
 
 const countDecimals = (text) => /\.(\d+)$/.exec(text)?.[1].length ?? 0;
@@ -26,20 +26,31 @@ export function getValueFormat(column, unit) {
 
 /** Returns `valueFormat` with `precision`, padded so that 12.5 reads 12.50 beside 12.25 in `values`. */
 export function alignDecimals(valueFormat, values, precision = 'full') {
-  const decimalCounts = [...values.slice(0, DECIMAL_SAMPLE_SIZE), ...values.slice(-DECIMAL_SAMPLE_SIZE)]
+  const sample = [...values.slice(0, DECIMAL_SAMPLE_SIZE), ...values.slice(-DECIMAL_SAMPLE_SIZE)]
     .filter(Number.isFinite)
-    .map((value) => countDecimals(FORMATTERS[precision](value * valueFormat.scale)));
-  const decimalCount = max(decimalCounts) ?? 0;
-  const isMoney = valueFormat.prefix !== '' && decimalCount > 0;
-  const minDecimalCount = isMoney ? 2 : Math.min(MAX_PADDED_DECIMAL_COUNT, decimalCount);
-  return { ...valueFormat, precision, minDecimalCount };
+    .map((value) => Math.abs(value) * valueFormat.scale);
+  const decimalCounts = sample.map((value) => countDecimals(FORMATTERS[precision](value))).sort(ascending);
+  const isMoney = valueFormat.prefix !== '' && decimalCounts.some((count) => count > 0);
+  // The upper quartile, so that a few fractions do not put ".00" on a column of whole numbers.
+  const usualCount = decimalCounts[Math.floor(decimalCounts.length * 0.75)] ?? 0;
+  return {
+    ...valueFormat,
+    precision,
+    minDecimalCount: Math.min(ALIGNED_DECIMAL_COUNT, isMoney ? Infinity : usualCount),
+    hasLargeValues: sample.some((value) => value >= 10),
+  };
 }
 
 /** Formats `value` with its unit, or null as a dash. `precision` is 'full', 'rounded' or 'compact'. */
 export function formatValue(value, valueFormat, precision = valueFormat.precision ?? 'full') {
   if (value === null) return '–';
-  const { scale, prefix, suffix, minDecimalCount = 0 } = valueFormat;
-  const digits = FORMATTERS[precision](Math.abs(value) * scale);
+  const { scale, prefix, suffix, minDecimalCount = 0, hasLargeValues } = valueFormat;
+  const magnitude = Math.abs(value) * scale;
+  // A mean of 5.573 reads 5.57 beside 19.86.
+  const isShortened = precision === 'rounded' && hasLargeValues && magnitude >= 1;
+  const digits = FORMATTERS[precision](
+    isShortened ? Number(magnitude.toFixed(ALIGNED_DECIMAL_COUNT)) : magnitude,
+  );
   const paddedDigits = precision === 'compact' ? digits : padDecimals(digits, minDecimalCount);
   return `${value < 0 ? '−' : ''}${prefix}${paddedDigits}${suffix}`;
 }

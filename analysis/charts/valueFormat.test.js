@@ -23,6 +23,14 @@ test('aligned money with a fraction has two decimals', () => {
   expect(formatValue(2.5, alignDecimals(getValueFormat(null, '$'), [2.5, 3]))).toBe('$2.50');
 });
 
+test('one fraction does not pad a column of whole numbers', () => {
+  expect(formatValue(4, alignDecimals(getValueFormat(), [1, 2, 3, 4, 5, 6.25]))).toBe('4');
+});
+
+test('rounded values beside larger ones share their two decimals', () => {
+  expect(formatValue(5.573, alignDecimals(getValueFormat(), [19.861, 5.573], 'rounded'))).toBe('5.57');
+});
+
 test('compact values are not padded', () => {
   expect(formatValue(1200, alignDecimals(getValueFormat(), [0.25]), 'compact')).toBe('1.2K');
 });

@@ -13,7 +13,13 @@ import {
   resolveAggregate,
 } from './aggregates';
 import { buildBarTable } from './barModel';
-import { countSpannedDays, findCategoryColumn, findNameColumn, listColumnIds } from './columnChoices';
+import {
+  countSpannedDays,
+  findCategoryColumn,
+  findNameColumn,
+  isSchedule,
+  listColumnIds,
+} from './columnChoices';
 import { computeDailyValues } from './dailyValues';
 import { DATE_ROLE, defineChart, getXSort, OPTIONAL_VALUE_ROLE } from './defineChart';
 import { AUTO_CHOICE, getNextPeriodStart, getPeriodStart } from './periods';
@@ -127,7 +133,7 @@ export const calendarChart = defineChart({
   getSort: getXSort,
   mapColumns: (profile) => ({
     xColumnId: profile.dateColumns[0]?.id,
-    yColumnIds: listColumnIds(findMainValueColumn(profile)),
+    yColumnIds: isSchedule(profile) ? [] : listColumnIds(findMainValueColumn(profile)),
     labelColumnId:
       (findNameColumn(profile) ?? findCategoryColumn(profile, Infinity) ?? profile.textColumns[0])?.id ??
       null,

@@ -48,6 +48,11 @@ export function findNameColumn({ textColumns }) {
   return findColumnByName(candidates, /task|name|title|event/i) ?? candidates[0];
 }
 
+/** Whether the rows are named things with several dates, such as tasks, and so no time series. */
+export function isSchedule(profile) {
+  return profile.dateColumns.length > 1 && Boolean(findNameColumn(profile));
+}
+
 /** Returns the column to group by, even where none suits well. */
 export function findGroupColumn(profile, maxCount) {
   return (

@@ -11,12 +11,19 @@ export function getXSort({ config, columns }) {
   return type === 'text' ? undefined : { columnId: config.xColumnId };
 }
 
-/** Returns `definition` with a message in place of its model when there are no rows. */
+/** Adds to `definition` what the standard types share: a message for no rows, and no suggestion of a lone value. */
 export function defineChart(definition) {
   async function buildChartModel(input) {
     const [firstField] = Object.values(input.fields).flat().filter(Boolean);
     if (firstField.values.length > 0) return definition.buildChartModel(input);
     return { title: `${definition.label} chart`, emptyMessage: 'There are no rows to draw.' };
   }
-  return { ...definition, buildChartModel };
+
+  function suggestChart(profile, config) {
+    const valueColumns = profile.columns.filter(({ id }) => config.yColumnIds?.includes(id));
+    const hasEnoughValues = valueColumns.every(({ sampleValues }) => sampleValues.length > 1);
+    return hasEnoughValues ? definition.suggestChart(profile, config) : null;
+  }
+
+  return { ...definition, buildChartModel, suggestChart };
 }

@@ -3,7 +3,12 @@ import { bisectLeft, max } from 'd3-array';
 import { getValueFormat } from '../valueFormat';
 import { forEachSlice } from './slices';
 
-const REBASED_FORMAT = { ...getValueFormat(), precision: 'rounded', minDecimalCount: 2 };
+const REBASED_FORMAT = {
+  ...getValueFormat(),
+  precision: 'rounded',
+  minDecimalCount: 2,
+  hasLargeValues: true,
+};
 export const REBASE_OPTION = {
   key: 'isRebased',
   label: 'Rebase to 100',

@@ -8,7 +8,7 @@ import {
   resolveAggregate,
 } from './aggregates';
 import { buildBarModel, buildBarTable } from './barModel';
-import { findNameColumn, findTimeColumn, findXColumn, listColumnIds } from './columnChoices';
+import { findNameColumn, findTimeColumn, findXColumn, isSchedule, listColumnIds } from './columnChoices';
 import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
 import { dropRowsWithoutX, groupRows } from './grouping';
 import { aggregateSeries, buildLineModel } from './lineModel';
@@ -68,7 +68,7 @@ function buildChartModel({ config, fields }) {
 }
 
 function suggestChart(profile) {
-  if (findTimeColumn(profile)) return { score: 80 };
+  if (findTimeColumn(profile)) return { score: isSchedule(profile) ? 30 : 80 };
   return findNameColumn(profile) && profile.rowCount <= 24 ? { score: 50 } : null;
 }
 

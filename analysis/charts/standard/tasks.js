@@ -43,9 +43,9 @@ export async function readTasks(start, end) {
 
 /** Returns the user's text for why `task`, one of a model's `invalidTasks`, is left out. */
 export function describeTaskProblem({ problem, start, end }) {
-  if (problem === 'noStart') return 'Has no start date';
-  if (problem === 'unreadableEnd') return 'Its end is not a date';
-  return `Ends ${formatDate(end)}, before it starts on ${formatDate(start)}`;
+  if (problem === 'noStart') return 'has no start date';
+  if (problem === 'unreadableEnd') return 'has an end that is not a date';
+  return `ends  ${formatDate(end)}, before it starts on ${formatDate(start)}`;
 }
 
 export function getTaskName({ labelColumn, labels }, task) {

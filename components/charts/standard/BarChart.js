@@ -1,8 +1,11 @@
 import { range } from 'd3-array';
 import { useMemo } from 'react';
 
+import { buildTimeAxis } from '../../../analysis/charts/axes';
 import { formatKey } from '../../../analysis/charts/standard/dimension';
+import { getNextPeriodStart } from '../../../analysis/charts/standard/periods';
 import { useTheme } from '../../../theme';
+import { DAY_MS } from '../../../utils/formatDate';
 import ChartLegend from '../ChartLegend';
 import InteractivePlot from '../InteractivePlot';
 import { estimateTextWidth } from '../plotLayout';
@@ -30,16 +33,34 @@ function fitsColumns(model, width) {
   );
 }
 
+// Days and weeks take the labels of a time axis, which fall on calendar boundaries.
+function buildPeriodTicks({ dimension: { period }, keys }, min, max) {
+  const periodMs = getNextPeriodStart(period, keys[0]) - keys[0];
+  // A day's label stands under the middle of its bar.
+  const offset = period === 'day' ? 0.5 : 0;
+  const toDate = (x) => Math.round((keys[0] + (x - offset) * periodMs) / DAY_MS) * DAY_MS;
+  const { ticks } = buildTimeAxis(toDate(min + offset), toDate(max - offset));
+  return ticks.map(({ value, label }) => ({ value: (value - keys[0]) / periodMs + offset, label }));
+}
+
 function createPlot(model, theme) {
   const getLabel = (index) => formatKey(model.dimension, model.keys[index]);
-  function buildXAxis(min, max) {
-    const stride = isText(model) ? 1 : Math.ceil((max - min) / MAX_X_LABEL_COUNT);
-    const indexes = range(Math.ceil((min - 0.5) / stride) * stride, max - 0.5 + 1e-9, stride).map(Math.abs);
-    const ticks = indexes.map((index) => ({
-      value: index + 0.5,
-      label: getLabel(index).replace('Week of ', ''),
-    }));
-    return { domain: [min, max], ticks };
+  function buildXAxis(min, max, width) {
+    if (['day', 'week'].includes(model.dimension.period) && model.keys.length > 1)
+      return { domain: [min, max], ticks: buildPeriodTicks(model, min, max) };
+    const labelWidth = estimateTextWidth(getLabel(model.keys.length - 1)) + 2 * LABEL_GAP;
+    const labelCount = Math.max(
+      1,
+      Math.min(MAX_X_LABEL_COUNT, Math.floor((width - Y_AXIS_ALLOWANCE) / labelWidth)),
+    );
+    const stride = isText(model) ? 1 : Math.ceil((max - min) / labelCount);
+    const indexes = range(model.keys.length).filter(
+      (index) => index % stride === 0 && index + 0.5 > min && index + 0.5 < max,
+    );
+    return {
+      domain: [min, max],
+      ticks: indexes.map((index) => ({ value: index + 0.5, label: getLabel(index) })),
+    };
   }
   const describeKey = (index) => ({ title: getLabel(index), rows: getBarRows(model, index) });
   return createColumnPlot({ model, theme, buildXAxis, describeKey, gapRatio: 0.28 });

@@ -13,7 +13,7 @@ import PagedList from './PagedList';
 
 const ROW_TEXT_HEIGHT = 32;
 const CARD_LIST_HEIGHT = 900;
-const EXPORT_LIST_HEIGHT = 960;
+const EXPORT_LIST_HEIGHT = 760;
 
 const countFittingRows = (model, height) => Math.floor(height / (ROW_TEXT_HEIGHT + getBarsHeight(model)));
 

@@ -14,6 +14,8 @@ import DayDetails from './DayDetails';
 import MonthGrid, { countWeeks } from './MonthGrid';
 
 const MONTHS_PER_YEAR = 12;
+const MONTHS_PER_PAGE = 6;
+const EXPORT_CELL_HEIGHT = 35;
 const MAX_CELL_HEIGHT = 64;
 const EXPORT_GAP = spacing.lg;
 
@@ -24,13 +26,16 @@ function formatMonth(month) {
 
 // Each swatch is labelled with the lowest value that takes its colour.
 const ColorKey = ({ model }) => {
-  const { intensityColors } = useTheme();
+  const { colors, intensityColors } = useTheme();
   return (
     <View aria-hidden style={styles.key}>
       {model.stepMinimums.map((value, index) => (
         <View key={index} style={styles.keyStep}>
           <View
-            style={[styles.keySwatch, { backgroundColor: intensityColors[getColorStep(model, value)] }]}
+            style={[
+              styles.keySwatch,
+              { backgroundColor: intensityColors[getColorStep(model, value)], borderColor: colors.border },
+            ]}
           />
           <AppText variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1}>
             {formatShortValue(value, model.valueFormat, 5)}
@@ -42,8 +47,8 @@ const ColorKey = ({ model }) => {
 };
 
 const MonthSheet = ({ model, width, pageIndex }) => {
-  const months = model.months.slice(pageIndex * MONTHS_PER_YEAR, (pageIndex + 1) * MONTHS_PER_YEAR);
-  const columnCount = Math.min(3, Math.ceil(Math.sqrt(model.months.length)));
+  const months = model.months.slice(pageIndex * MONTHS_PER_PAGE, (pageIndex + 1) * MONTHS_PER_PAGE);
+  const columnCount = Math.min(2, model.months.length);
   const monthWidth = Math.floor((width - EXPORT_GAP * (columnCount - 1)) / columnCount);
   return (
     <View style={styles.calendar}>
@@ -55,7 +60,7 @@ const MonthSheet = ({ model, width, pageIndex }) => {
               model={model}
               month={month}
               width={monthWidth}
-              cellHeight={Math.min(MAX_CELL_HEIGHT, Math.floor(monthWidth / 7.5))}
+              cellHeight={columnCount === 1 ? MAX_CELL_HEIGHT : EXPORT_CELL_HEIGHT}
             />
           </View>
         ))}
@@ -137,7 +142,7 @@ const CalendarChart = ({ model, mode, width, height, pageIndex, onShowRows }) =>
 };
 
 export function countCalendarPages({ months }) {
-  return Math.ceil(months.length / MONTHS_PER_YEAR);
+  return Math.ceil(months.length / MONTHS_PER_PAGE);
 }
 
 const styles = StyleSheet.create({
@@ -147,7 +152,7 @@ const styles = StyleSheet.create({
   month: { flex: 1, textAlign: 'center' },
   key: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
   keyStep: { width: 50, gap: 2 },
-  keySwatch: { height: 8, borderRadius: 2 },
+  keySwatch: { height: 10, borderRadius: 3, borderWidth: 1 },
 });
 
 export default CalendarChart;

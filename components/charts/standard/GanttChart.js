@@ -13,7 +13,7 @@ import { DAY_MS, getLocalToday } from '../../../utils/formatDate';
 import { createZoomGestures } from '../chartGestures';
 import ChartLegend from '../ChartLegend';
 import ZoomControls from '../ZoomControls';
-import { getTaskDomain, layOutGantt } from './ganttLayout';
+import { getExportRows, getTaskDomain, layOutGantt } from './ganttLayout';
 import { InvalidTaskRow, TaskRow } from './GanttRows';
 import { buildTaskPath, GanttAxis } from './GanttTrack';
 import { getMutedColor, getSeriesColor } from './markColors';
@@ -21,7 +21,7 @@ import PagedList from './PagedList';
 
 const CARD_PAGE_SIZE = 15;
 const INVALID_PAGE_SIZE = 5;
-const EXPORT_PAGE_SIZE = 50;
+
 const THUMBNAIL_TASK_COUNT = 8;
 const MIN_REPEATED_AXIS_ROW_COUNT = 7;
 const MIN_ZOOM_SCALE = 8;
@@ -69,16 +69,9 @@ const GanttChart = ({ model, mode, width, height, pageIndex, onShowRows }) => {
   function renderRow(index) {
     const task = tasks[index] ?? invalidTasks[index - tasks.length];
     const onShowRow = onShowRows && (() => onShowRows({ rowIndex: model.rowIndexes[task.position] }));
-    const rowProps = { model, task, mode, onShowRow };
+    const rowProps = { model, task, mode, layout, onShowRow };
     if (task.problem) return <InvalidTaskRow {...rowProps} />;
-    return (
-      <TaskRow
-        {...rowProps}
-        layout={layout}
-        isSelected={selection === index}
-        onPress={() => toggleSelection(index)}
-      />
-    );
+    return <TaskRow {...rowProps} isSelected={selection === index} onPress={() => toggleSelection(index)} />;
   }
 
   const hasTasks = tasks.length > 0;
@@ -120,7 +113,7 @@ const GanttChart = ({ model, mode, width, height, pageIndex, onShowRows }) => {
     <PagedList
       mode={mode}
       itemCount={tasks.length + invalidTasks.length}
-      pageSize={EXPORT_PAGE_SIZE}
+      pageSize={layout.pageSize}
       pageIndex={pageIndex}
       renderItem={renderRow}
     />
@@ -152,8 +145,8 @@ const GanttChart = ({ model, mode, width, height, pageIndex, onShowRows }) => {
   );
 };
 
-export function countGanttPages({ tasks, invalidTasks }) {
-  return Math.ceil((tasks.length + invalidTasks.length) / EXPORT_PAGE_SIZE);
+export function countGanttPages(model) {
+  return Math.ceil((model.tasks.length + model.invalidTasks.length) / getExportRows(model).pageSize);
 }
 
 const styles = StyleSheet.create({

@@ -18,9 +18,6 @@ import GanttTrack from './GanttTrack';
 import { getSeriesColor } from './markColors';
 import MarkRow from './MarkRow';
 
-const EXPORT_ROW_HEIGHT = 20;
-const ROOMY_EXPORT_ROW_HEIGHT = 30;
-const MAX_ROOMY_TASK_COUNT = 30;
 const HOUR_MS = 3_600_000;
 
 function formatDuration({ start, barEnd }) {
@@ -30,13 +27,6 @@ function formatDuration({ start, barEnd }) {
   return `${formatRoundedNumber(count)} ${unit}${count === 1 ? '' : 's'}`;
 }
 
-function getRowHeight({ tasks, invalidTasks }, mode) {
-  if (mode !== 'export') return MIN_TARGET_SIZE;
-  return tasks.length + invalidTasks.length <= MAX_ROOMY_TASK_COUNT
-    ? ROOMY_EXPORT_ROW_HEIGHT
-    : EXPORT_ROW_HEIGHT;
-}
-
 /** A task's name beside its track. */
 export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShowRow }) => {
   const styles = useStyles();
@@ -44,7 +34,7 @@ export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShow
   const name = getTaskName(model, task);
   const groupName = getTaskGroupName(model, task);
   const dates = formatTaskDates(task);
-  const height = getRowHeight(model, mode);
+
   const readout = isSelected && {
     title: [name, groupName].filter(Boolean).join(' · ') + `\n${dates}`,
     value: formatDuration(task),
@@ -61,7 +51,7 @@ export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShow
     >
       <AppText
         variant="caption"
-        numberOfLines={mode === 'export' ? 1 : 2}
+        numberOfLines={layout.lineCount}
         maxFontSizeMultiplier={1.25}
         style={[styles.name, { width: layout.nameWidth }]}
       >
@@ -71,8 +61,8 @@ export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShow
         task={task}
         color={getSeriesColor(theme, getTaskGroupIndex(model, task))}
         layout={layout}
-        height={height}
-        barHeight={Math.min(16, height - 8)}
+        height={layout.rowHeight}
+        barHeight={Math.min(16, layout.rowHeight - 8)}
       />
       {layout.datesWidth > 0 && (
         <AppText
@@ -82,7 +72,7 @@ export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShow
           allowFontScaling={false}
           style={[styles.dates, { width: layout.datesWidth }]}
         >
-          {dates}
+          {formatTaskDates(task, { hasYears: false })}
         </AppText>
       )}
     </MarkRow>
@@ -90,17 +80,17 @@ export const TaskRow = ({ model, task, mode, layout, isSelected, onPress, onShow
 };
 
 /** A task that cannot be drawn, in red with the reason. A tap opens its row for correction. */
-export const InvalidTaskRow = ({ model, task, mode, onShowRow }) => {
+export const InvalidTaskRow = ({ model, task, mode, layout, onShowRow }) => {
   const styles = useStyles();
-  const text = `${getTaskName(model, task)}: ${describeTaskProblem(task)}`;
+  const text = `“${getTaskName(model, task)}” ${describeTaskProblem(task)}`;
   const content = (
     <>
       <Icon name="alert-circle" size={16} color="error" />
       <AppText
         variant="caption"
         color="errorText"
-        numberOfLines={mode === 'export' ? 1 : 4}
-        ellipsizeMode={mode === 'export' ? 'middle' : 'tail'}
+        numberOfLines={mode === 'export' ? layout.lineCount : 4}
+
         style={styles.problem}
       >
         {text}
@@ -108,7 +98,7 @@ export const InvalidTaskRow = ({ model, task, mode, onShowRow }) => {
     </>
   );
   if (mode === 'export' || !onShowRow)
-    return <View style={[styles.invalid, { minHeight: getRowHeight(model, mode) }]}>{content}</View>;
+    return <View style={[styles.invalid, { minHeight: layout.rowHeight }]}>{content}</View>;
   return (
     <Touchable aria-label={text} onPress={onShowRow} style={[styles.invalid, styles.invalidTarget]}>
       {content}

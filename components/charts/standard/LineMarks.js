@@ -95,17 +95,18 @@ const EndLabels = ({ layout: { lines, endLabels, right, xScale, yScale } }) => {
   const [{ xValues, yValues }] = lines;
   const [{ text, color, y }] = endLabels;
   const lastIndex = findLastValueIndex(lines[0]);
+  const x = xScale(xValues[lastIndex]);
   return (
     <G>
       <Circle
-        cx={xScale(xValues[lastIndex])}
+        cx={x}
         cy={yScale(yValues[lastIndex])}
         r={4}
         fill={color}
         stroke={colors.card}
         strokeWidth={1.5}
       />
-      <SvgLabel x={right + END_LABEL_OFFSET - 2} y={y} weight="semibold" fill={colors.text}>
+      <SvgLabel x={x + END_LABEL_OFFSET - 2} y={y} weight="semibold" fill={colors.text}>
         {text}
       </SvgLabel>
     </G>

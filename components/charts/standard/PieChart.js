@@ -14,9 +14,10 @@ import PagedList from './PagedList';
 import PieRing from './PieRing';
 
 const CARD_PAGE_SIZE = 10;
-const EXPORT_PAGE_SIZE = 34;
+const EXPORT_PAGE_SIZE = 18;
+const MAX_SIDE_NAME_LENGTH = 22;
 const MIN_SIDE_BY_SIDE_WIDTH = 500;
-const MAX_RING_SIZE = 280;
+const MAX_RING_SIZE = 260;
 
 function getRingSize(mode, width, height, isSideBySide) {
   if (isSideBySide) return Math.min(MAX_RING_SIZE, width * 0.38, height);
@@ -67,7 +68,12 @@ const PieChart = ({ model, mode, width, height, pageIndex, onShowRows }) => {
     );
   }
 
-  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH;
+  // An export cannot open a row to show a long name, so it gives such names its whole width.
+  const needsFullWidth =
+    mode === 'export' &&
+    (keys.length > EXPORT_PAGE_SIZE / 2 ||
+      keys.some((key) => formatKey(dimension, key).length > MAX_SIDE_NAME_LENGTH));
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH && !needsFullWidth;
   const isFullScreen = mode === 'fullScreen';
   const handlers = mode === 'export' ? {} : { onScrub: setSelection, onTap: toggleSelection };
   return (

@@ -42,6 +42,7 @@ const PieRing = ({ model, size, hasLabel, selection = null, onScrub, onTap }) =>
   const theme = useTheme();
   const arcs = listArcs(model);
   const radius = size / 2;
+  const gapWidth = hasLabel ? 1.5 : 0.75;
   const buildArc = arc()
     .innerRadius(radius * INNER_RADIUS_RATIO)
     .outerRadius(radius - 1)
@@ -74,7 +75,7 @@ const PieRing = ({ model, size, hasLabel, selection = null, onScrub, onTap }) =>
                   fill={getSeriesColor(theme, index)}
                   opacity={selection === null || index === selectedArcIndex ? 1 : DIMMED_OPACITY}
                   stroke={theme.colors.card}
-                  strokeWidth={hasLabel ? 1.5 : 0.75}
+                  strokeWidth={item.value < model.total ? gapWidth : 0}
                 />
               ),
           )}

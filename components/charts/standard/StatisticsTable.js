@@ -6,7 +6,7 @@ import AppText from '../../AppText';
 import { estimateTextWidth } from '../plotLayout';
 
 const FONT_SIZE = 12;
-const CELL_PADDING = 8;
+const CELL_PADDING = 6;
 const MIN_NAME_RATIO = 0.36;
 
 const Column = ({ cells, isName, style }) => {

@@ -9,7 +9,8 @@ import ChipRow from '../../ChipRow';
 import BarList from './BarList';
 import StatisticsTable from './StatisticsTable';
 
-const PAGE_SIZE = 12;
+const PAGE_SIZE = 10;
+const SHORT_NAMES = { min: 'Min', max: 'Max' };
 
 const SummaryChart = ({ onChangeConfig, ...rendererProps }) => {
   const { model, mode, width } = rendererProps;
@@ -39,7 +40,10 @@ const SummaryChart = ({ onChangeConfig, ...rendererProps }) => {
       <StatisticsTable
         width={width}
         isScrollable={mode !== 'export'}
-        header={[dimension.column.name, ...tableSeries.map(({ name }) => name)]}
+        header={[
+          dimension.column.name,
+          ...tableSeries.map(({ aggregate, name }) => SHORT_NAMES[aggregate] ?? name),
+        ]}
         rows={indexes.map((index) => [
           formatKey(dimension, keys[index]),
           ...listItems(index).map(({ value }) => value),

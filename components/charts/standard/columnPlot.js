@@ -10,7 +10,7 @@ const VALUE_LABEL_HEIGHT = 16;
 
 /**
  * Returns the `plot` of `InteractivePlot` for the upright bars of `model`. Key i occupies x from i
- * to i + 1, and the selection is its index. `buildXAxis(min, max)` labels such a range, and
+ * to i + 1, and the selection is its index. `buildXAxis(min, max, width)` labels such a range, and
  * `describeKey(index)` gives the readout's `{ title, rows }`, and may replace its `value`. `gapRatio` is the free part of a band.
  */
 export function createColumnPlot({ model, theme, buildXAxis, describeKey, gapRatio }) {
@@ -24,7 +24,7 @@ export function createColumnPlot({ model, theme, buildXAxis, describeKey, gapRat
     const bands = indexes.map((index) => ({ index, spans: listBarSpans(model, index) }));
     const [min, max] = extent([0, ...bands.flatMap(({ spans }) => spans.flat())]);
     const axes = {
-      xAxis: buildXAxis(...domain),
+      xAxis: buildXAxis(...domain, width),
       yAxis: buildValueAxis(min, min === max ? 1 : max, model.valueFormat),
     };
     const layout = layOutPlot({ width, height, hasLabels, ...axes });

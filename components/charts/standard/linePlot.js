@@ -1,7 +1,7 @@
 import { bisectCenter, bisectLeft, bisectRight, extent, least, max, sum } from 'd3-array';
 import { scaleLinear, scaleLog } from 'd3-scale';
 
-import { buildValueAxis } from '../../../analysis/charts/axes';
+import { buildFittedAxis } from '../../../analysis/charts/axes';
 import { buildLogAxis } from '../../../analysis/charts/prices/logAxis';
 import { sampleIndexes } from '../../../analysis/charts/sampling';
 import { formatValue } from '../../../analysis/charts/valueFormat';
@@ -118,7 +118,7 @@ export function createLinePlot({
       height,
       hasLabels,
       xAxis: buildXAxis(...domain),
-      yAxis: (isLogScale ? buildLogAxis : buildValueAxis)(minY, maxY, valueFormat),
+      yAxis: (isLogScale ? buildLogAxis : buildFittedAxis)(minY, maxY, valueFormat),
       rightMargin: labelWidth
         ? Math.ceil(labelWidth) + END_LABEL_OFFSET + (lines.length > 1 ? 6 : 0)
         : undefined,

@@ -1,6 +1,6 @@
 import { extent, least } from 'd3-array';
 
-import { buildNumberAxis, buildValueAxis } from '../../../analysis/charts/axes';
+import { buildNumberAxis, buildFittedAxis } from '../../../analysis/charts/axes';
 import { getPointName } from '../../../analysis/charts/standard/scatter';
 import { formatValue } from '../../../analysis/charts/valueFormat';
 import { MAX_CHART_POINT_COUNT } from '../../../utils/limits';
@@ -63,7 +63,7 @@ export function createScatterPlot(model) {
     const [minY, maxY] = isFitted ? extent(indexes, (index) => yValues[index]) : [yRange.min, yRange.max];
     const axes = {
       xAxis: buildNumberAxis(...domain, xFormat),
-      yAxis: buildValueAxis(minY, maxY, valueFormat),
+      yAxis: buildFittedAxis(minY, maxY, valueFormat),
     };
     const layout = layOutPlot({ width, height, hasLabels, ...axes });
     const points = indexes.map((index) => ({
