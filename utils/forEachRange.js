@@ -1,12 +1,17 @@
 import { yieldIfDue } from './yieldIfDue';
 
-const RANGE_LENGTH = 250;
+const DEFAULT_RANGE_LENGTH = 250;
 
-/** Calls `handleRange(startIndex, endIndex)` for consecutive ranges from 0 to `count`, yielding between them. */
-export async function forEachRange(count, handleRange, { signal, onProgress } = {}) {
-  for (let startIndex = 0; startIndex < count; startIndex += RANGE_LENGTH) {
-    handleRange(startIndex, Math.min(count, startIndex + RANGE_LENGTH));
-    onProgress?.(startIndex / count);
+/**
+ * Calls `handleRange(startIndex, endIndex)` for consecutive ranges from 0 to `count`, and yields to
+ * the event loop between them when that is due. Cheap items can take a larger `rangeLength`.
+ */
+export async function forEachRange(count, handleRange, options = {}) {
+  const { signal, onProgress, rangeLength = DEFAULT_RANGE_LENGTH } = options;
+  for (let startIndex = 0; startIndex < count; startIndex += rangeLength) {
+    const endIndex = Math.min(count, startIndex + rangeLength);
+    handleRange(startIndex, endIndex);
+    onProgress?.(endIndex / count);
     await yieldIfDue(signal);
   }
 }

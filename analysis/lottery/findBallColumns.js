@@ -5,6 +5,7 @@ import { MAX_BALL_NUMBER } from './game';
 import { appendCellDigits, appendCellNumbers } from './parseCellNumbers';
 
 const MIN_FILLED_RATIO = 0.5;
+const MAX_TESTED_CELL_COUNT = 40;
 const MIN_MATCH_RATIO = 0.7;
 const MIN_SEQUENCE_RATIO = 0.9;
 const MIN_BALL_COUNT = 3;
@@ -38,7 +39,9 @@ function profileColumn(column, rows) {
   const { stem, role } = classifyColumnName(column.name);
   const isFilled = filledCells.length >= cells.length * MIN_FILLED_RATIO;
   const matches = (predicate) =>
-    isFilled && column.type !== 'date' && getRatio(filledCells, predicate) >= MIN_MATCH_RATIO;
+    isFilled &&
+    column.type !== 'date' &&
+    getRatio(filledCells.slice(0, MAX_TESTED_CELL_COUNT), predicate) >= MIN_MATCH_RATIO;
   const isSingle = role !== 'other' && matches(isSingleBall);
   const kind = isSingle ? 'single' : matches(isBallList) && 'list';
   return {

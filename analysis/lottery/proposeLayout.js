@@ -92,7 +92,7 @@ function findDrawColumns(columns, rows) {
  * `numberColumnIds` is empty if no column holds draws. The pools are left to `proposePools`, except
  * those of a digit game.
  */
-export function proposeLayout(columns, { firstRows, lastRows }) {
+export function proposeLayout(columns, firstRows, lastRows = firstRows) {
   const dateColumns = columns.filter(({ type }) => type === 'date');
   const dateColumn = dateColumns.find(({ name }) => !isDeadlineName(name)) ?? dateColumns[0];
   const isNewestFirst = startsWithNewest(columns, dateColumn, firstRows, lastRows);

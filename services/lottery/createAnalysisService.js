@@ -43,9 +43,9 @@ export function createAnalysisService({ database, adapters, changes, services })
   }
 
   async function proposeConfig(dataset, options) {
-    const endRows = await loadEndRows(dataset);
+    const { firstRows, lastRows } = await loadEndRows(dataset);
     await yieldToEventLoop(options?.signal);
-    const layout = proposeLayout(dataset.columns, endRows);
+    const layout = proposeLayout(dataset.columns, firstRows, lastRows);
     if (layout.numberColumnIds.length === 0) return { ...layout, range: FULL_RANGE, currentPoolsRange: null };
     const table = await loadDrawTable(services.views, dataset, layout, scaleProgress(options, 0, 0.6));
     const { game, currentPoolsRange } = await proposePools(layout, table, scaleProgress(options, 0.6, 1));

@@ -1,0 +1,19 @@
+import { forEachRange } from './forEachRange';
+
+test('the ranges cover every index once', async () => {
+  const ranges = [];
+
+  await forEachRange(5, (...range) => ranges.push(range.join('-')), { rangeLength: 2 });
+
+  expect(ranges).toEqual(['0-2', '2-4', '4-5']);
+});
+
+test('an aborted signal stops the work after the current range', async () => {
+  const controller = new AbortController();
+  const handleRange = jest.fn(() => controller.abort());
+
+  const result = forEachRange(5, handleRange, { signal: controller.signal, rangeLength: 2 });
+
+  await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
+  expect(handleRange).toHaveBeenCalledTimes(1);
+});
