@@ -107,9 +107,12 @@ export async function expectAtomicOperation(scenario) {
       const isApplied =
         trial.outcome.status === 'fulfilled' || JSON.stringify(trial.visible) === JSON.stringify(after);
       const expected = isApplied ? after : before;
-      // `failure` names the trial in the output of a failed assertion.
-      const failure = `write ${failedIndex}${isPersistent ? ' and later' : ''}: ${description}`;
-      expect({ [failure]: [trial.visible, trial.relaunched] }).toEqual({ [failure]: [expected, expected] });
+      try {
+        expect([trial.visible, trial.relaunched]).toEqual([expected, expected]);
+      } catch (error) {
+        const failure = `write ${failedIndex}${isPersistent ? ' and later' : ''}: ${description}`;
+        throw new Error(`the records are inconsistent after failing ${failure}\n${error.message}`);
+      }
     }
   }
   return writes;
