@@ -45,7 +45,7 @@ export async function readTasks(start, end) {
 export function describeTaskProblem({ problem, start, end }) {
   if (problem === 'noStart') return 'has no start date';
   if (problem === 'unreadableEnd') return 'has an end that is not a date';
-  return `ends  ${formatDate(end)}, before it starts on ${formatDate(start)}`;
+  return `ends ${formatDate(end)}, before it starts on ${formatDate(start)}`;
 }
 
 export function getTaskName({ labelColumn, labels }, task) {
