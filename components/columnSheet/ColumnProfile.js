@@ -27,6 +27,11 @@ function listStatistics({ min, max, mean, median, sum }, column) {
   return column.type === 'number' ? [...statistics, ['Sum', describeValue(sum, column)]] : statistics;
 }
 
+function getBarsTitle({ isHistogram, distinctCount, filledCount }) {
+  if (isHistogram) return 'Distribution';
+  return distinctCount === filledCount ? 'No value repeats' : 'Most frequent';
+}
+
 /** The counts, statistics and distribution of `column`. `onShowRows(condition)` opens the rows behind one. */
 const ColumnProfile = ({ column, profile, onShowRows }) => {
   const styles = useStyles();
@@ -53,7 +58,7 @@ const ColumnProfile = ({ column, profile, onShowRows }) => {
         </View>
       )}
       {bars.length > 0 && (
-        <Section title={profile.isHistogram ? 'Distribution' : 'Most frequent'}>
+        <Section title={getBarsTitle(profile)}>
           <View style={styles.bars}>
             {bars.map(({ label, count, condition }, index) => (
               <DistributionBar

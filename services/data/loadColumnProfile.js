@@ -9,24 +9,30 @@ import { getExcludedRowIndex } from '../createViewService';
 
 const FREQUENT_VALUE_COUNT = 10;
 
-// A date without a time selects its whole day, which is too much where the column has times.
-function createValueFormatter(column, values) {
-  const hasTimes = column.type === 'date' && values.some((value) => value % DAY_MS !== 0);
-  return (value) => (hasTimes ? formatExactValue : formatCell)(value, column);
-}
+const holdsWholeDays = (column, values) =>
+  column.type === 'date' && values.every((value) => value % DAY_MS === 0);
 
-function listHistogramBars(column, values) {
-  const formatBound = createValueFormatter(column, values);
-  return buildHistogram(values, column.type === 'date').map(({ start, end, count, min, max }) => ({
-    label: `${describeValue(start, column)} to ${describeValue(end, column)}`,
-    count,
-    condition: count > 0 && {
-      columnId: column.id,
-      operator: 'between',
-      value: formatBound(min),
-      value2: formatBound(max),
+// A date without a time selects its whole day, which is too much where the column has times.
+const getValueFormatter = (isWholeDays) => (isWholeDays ? formatCell : formatExactValue);
+
+function listHistogramBars(column, values, isWholeDays) {
+  const formatBound = (value) => getValueFormatter(isWholeDays)(value, column);
+  return buildHistogram(values, column.type === 'date').map(
+    ({ start, end, count, min, max }, index, bins) => {
+      const labelEnd = isWholeDays && index < bins.length - 1 ? end - DAY_MS : end;
+      const labelValues = labelEnd === start ? [start] : [start, labelEnd];
+      return {
+        label: labelValues.map((value) => describeValue(value, column)).join(' to '),
+        count,
+        condition: count > 0 && {
+          columnId: column.id,
+          operator: 'between',
+          value: formatBound(min),
+          value2: formatBound(max),
+        },
+      };
     },
-  }));
+  );
 }
 
 function listFrequencyBars(column, records, formatValue) {
@@ -64,13 +70,16 @@ export async function loadColumnProfile(database, dataset, column, { signal } = 
     distinctCount,
     statistics: { ...orderStatistics, sum, mean: sum / values.length },
   };
+  const isWholeDays = holdsWholeDays(column, values);
   if (distinctCount > FREQUENT_VALUE_COUNT) {
-    return { ...summary, isHistogram: true, bars: listHistogramBars(column, values) };
+    return { ...summary, isHistogram: true, bars: listHistogramBars(column, values, isWholeDays) };
   }
   const parseValue = createValueParser(column);
-  const formatValue = createValueFormatter(column, values);
+  const formatValue = getValueFormatter(isWholeDays);
   return {
     ...summary,
-    bars: listFrequencyBars(column, await loadFrequentValues(), (cell) => formatValue(parseValue(cell))),
+    bars: listFrequencyBars(column, await loadFrequentValues(), (cell) =>
+      formatValue(parseValue(cell), column),
+    ),
   };
 }

@@ -55,6 +55,12 @@ test('a histogram divides at round numbers and includes the greatest value', asy
   ]);
 });
 
+test('a bin of whole days is labelled with its last day', async () => {
+  const days = range(182).map((index) => formatIsoDate(Date.UTC(2024, 0, 1) + index * DAY_MS));
+  const { profile } = await loadProfile('date', days);
+  expect(profile.bars[1]).toMatchObject({ label: '1 Feb 2024 to 29 Feb 2024', count: 29 });
+});
+
 test.each([
   ['fractions', 'number', range(50).map((index) => String(index / 7))],
   ['percentages', 'number', range(50).map((index) => `${index / 7}%`), { isPercent: true }],
