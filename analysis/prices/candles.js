@@ -30,14 +30,17 @@ export function hasCandles({ prices, opens, highs, lows }) {
 // Providers write an unknown open, high or low as a blank or as zero; the close stands in for both.
 function buildCandle({ prices, opens, highs, lows }, firstIndex, lastIndex) {
   const open = opens[firstIndex] || prices[firstIndex];
-  let high = open;
-  let low = open;
+  const close = prices[lastIndex];
+  let high = Math.max(open, close);
+  let low = Math.min(open, close);
   for (let index = firstIndex; index <= lastIndex; index += 1) {
     const price = prices[index];
-    high = Math.max(high, price, highs[index] || price);
-    low = Math.min(low, price, lows[index] || price);
+    const pointHigh = highs[index] || price;
+    const pointLow = lows[index] || price;
+    if (pointHigh > high) high = pointHigh;
+    if (pointLow < low) low = pointLow;
   }
-  return { firstIndex, lastIndex, open, high, low, close: prices[lastIndex] };
+  return { firstIndex, lastIndex, open, high, low, close };
 }
 
 /**

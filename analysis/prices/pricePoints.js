@@ -60,7 +60,7 @@ export function buildPointTable(points) {
 }
 
 /** Returns the live chart model for the result of `buildPointFields`. */
-export function buildPointModel(assetId, { date, price, open, high, low }, config) {
+export async function buildPointModel(assetId, { date, price, open, high, low }, config) {
   const fields = {
     xColumnId: date,
     yColumnIds: [price],
@@ -68,5 +68,8 @@ export function buildPointModel(assetId, { date, price, open, high, low }, confi
     highColumnId: high,
     lowColumnId: low,
   };
-  return { ...liveChart.buildChartModel({ config, fields, datasetName: assetId }), type: liveChart.type };
+  return {
+    ...(await liveChart.buildChartModel({ config, fields, datasetName: assetId })),
+    type: liveChart.type,
+  };
 }

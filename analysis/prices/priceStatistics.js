@@ -2,6 +2,7 @@ import { bisectLeft } from 'd3-array';
 import { utcYear } from 'd3-time';
 
 import { DAY_MS } from '../../utils/formatDate';
+import { forEachSlice } from '../charts/standard/slices';
 import { subtractPrices } from './priceFormat';
 
 // docs/prices.md gives each formula. A figure that the prices do not define is null.
@@ -25,38 +26,42 @@ function computeAnnualizedReturn(startPrice, endPrice, durationMs) {
 }
 
 // Log returns sum to the log of the whole change, which gives their mean without a first pass.
-function computeVolatility(prices, durationMs) {
+async function computeVolatility(prices, durationMs) {
   const returnCount = prices.length - 1;
   if (returnCount < 2) return null;
   const { log } = Math;
   const meanReturn = log(prices[returnCount] / prices[0]) / returnCount;
   let squareSum = 0;
-  for (let index = 1; index <= returnCount; index += 1) {
-    const deviation = log(prices[index] / prices[index - 1]) - meanReturn;
-    squareSum += deviation * deviation;
-  }
+  await forEachSlice(returnCount, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const deviation = log(prices[index + 1] / prices[index]) - meanReturn;
+      squareSum += deviation * deviation;
+    }
+  });
   const returnsPerYear = returnCount / (durationMs / YEAR_MS);
   return Math.sqrt((squareSum / (returnCount - 1)) * returnsPerYear);
 }
 
-function findExtremes(prices) {
+async function findExtremes(prices) {
   let highIndex = 0;
   let lowIndex = 0;
   let high = prices[0];
   let low = prices[0];
   let drawdown = { quotient: 1, peakIndex: 0, troughIndex: 0 };
-  for (let index = 1; index < prices.length; index += 1) {
-    const price = prices[index];
-    if (price > high) {
-      high = price;
-      highIndex = index;
-    } else if (price < low) {
-      low = price;
-      lowIndex = index;
+  await forEachSlice(prices.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const price = prices[index];
+      if (price > high) {
+        high = price;
+        highIndex = index;
+      } else if (price < low) {
+        low = price;
+        lowIndex = index;
+      }
+      if (high > 0 && price / high < drawdown.quotient)
+        drawdown = { quotient: price / high, peakIndex: highIndex, troughIndex: index };
     }
-    if (high > 0 && price / high < drawdown.quotient)
-      drawdown = { quotient: price / high, peakIndex: highIndex, troughIndex: index };
-  }
+  });
   return { highIndex, lowIndex, drawdown: high > 0 ? drawdown : null };
 }
 
@@ -87,17 +92,17 @@ function computeYearlyReturns({ dates, prices }) {
 }
 
 /** Returns the figures of a price series that has at least one point. */
-export function computePriceStatistics(series) {
+export async function computePriceStatistics(series) {
   const { dates, prices } = series;
   const lastIndex = dates.length - 1;
   const durationMs = dates[lastIndex] - dates[0];
-  const { highIndex, lowIndex, drawdown } = findExtremes(prices);
+  const { highIndex, lowIndex, drawdown } = await findExtremes(prices);
   return {
     startDate: dates[0],
     endDate: dates[lastIndex],
     change: computeChange(prices[0], prices[lastIndex]),
     annualizedReturn: computeAnnualizedReturn(prices[0], prices[lastIndex], durationMs),
-    volatility: prices[lowIndex] > 0 ? computeVolatility(prices, durationMs) : null,
+    volatility: prices[lowIndex] > 0 ? await computeVolatility(prices, durationMs) : null,
     maxDrawdown: drawdown && {
       ratio: drawdown.quotient - 1,
       peakDate: dates[drawdown.peakIndex],

@@ -23,7 +23,11 @@ const closeTo = (value) => expect.closeTo(value, 12);
 // The expected values come from Python's decimal, datetime and statistics modules, on the same walk.
 describe('on a random walk of 870 prices', () => {
   const series = createRandomWalk();
-  const statistics = computePriceStatistics(series);
+  let statistics;
+
+  beforeAll(async () => {
+    statistics = await computePriceStatistics(series);
+  });
 
   test('the change is exact in cents', () => {
     expect(statistics.change).toEqual({ amount: -11.24, ratio: closeTo(-0.11280610196708149) });
@@ -59,10 +63,10 @@ describe('on a random walk of 870 prices', () => {
     ]);
   });
 
-  test('the last year has figures of its own', () => {
+  test('the last year has figures of its own', async () => {
     const lastYear = slicePriceSeries(series, series.dates.indexOf(toDate('2023-06-28')));
 
-    expect(computePriceStatistics(lastYear)).toMatchObject({
+    expect(await computePriceStatistics(lastYear)).toMatchObject({
       change: { amount: 21.39, ratio: closeTo(0.31920608864348604) },
       annualizedReturn: closeTo(0.31845740812826673),
       volatility: closeTo(0.17983659097866259),
@@ -70,8 +74,8 @@ describe('on a random walk of 870 prices', () => {
     });
   });
 
-  test('the 50-price average does not drift', () => {
-    expect(computeMovingAverage(series.prices, 50).at(-1)).toBeCloseTo(85.3234, 10);
+  test('the 50-price average does not drift', async () => {
+    expect((await computeMovingAverage(series.prices, 50)).at(-1)).toBeCloseTo(85.3234, 10);
   });
 });
 
@@ -83,38 +87,38 @@ test('a change from a negative price has an amount but no ratio', () => {
   expect(computeChange(-37.63, 10.01)).toEqual({ amount: 47.64, ratio: null });
 });
 
-test('a negative price leaves volatility undefined and takes the drawdown past 100%', () => {
-  const statistics = computePriceStatistics(
+test('a negative price leaves volatility undefined and takes the drawdown past 100%', async () => {
+  const statistics = await computePriceStatistics(
     createSeries({ '2020-03-02': 20, '2020-04-20': -30, '2020-05-29': 35 }),
   );
 
   expect(statistics).toMatchObject({ volatility: null, maxDrawdown: { ratio: -2.5 } });
 });
 
-test('prices that are never above zero have no return and no drawdown', () => {
-  const statistics = computePriceStatistics(createSeries({ '2020-01-01': -1, '2021-01-01': -2 }));
+test('prices that are never above zero have no return and no drawdown', async () => {
+  const statistics = await computePriceStatistics(createSeries({ '2020-01-01': -1, '2021-01-01': -2 }));
 
   expect(statistics).toMatchObject({ annualizedReturn: null, maxDrawdown: null });
 });
 
-test('less than four weeks is not annualized', () => {
+test('less than four weeks is not annualized', async () => {
   expect(
-    computePriceStatistics(createSeries({ '2020-01-01': 1, '2020-01-28': 2 })).annualizedReturn,
+    (await computePriceStatistics(createSeries({ '2020-01-01': 1, '2020-01-28': 2 }))).annualizedReturn,
   ).toBeNull();
 });
 
-test('a single price has no change, volatility or yearly return', () => {
-  expect(computePriceStatistics(createSeries({ '2020-01-01': 5 }))).toMatchObject({
+test('a single price has no change, volatility or yearly return', async () => {
+  expect(await computePriceStatistics(createSeries({ '2020-01-01': 5 }))).toMatchObject({
     change: { amount: 0, ratio: 0 },
     volatility: null,
     yearlyReturns: [],
   });
 });
 
-test('a year after a year without prices starts from its own first price', () => {
+test('a year after a year without prices starts from its own first price', async () => {
   const series = createSeries({ '2008-12-09': 290, '2018-02-01': 125, '2018-12-31': 150 });
 
-  expect(computePriceStatistics(series).yearlyReturns).toEqual([
+  expect((await computePriceStatistics(series)).yearlyReturns).toEqual([
     { year: 2018, ratio: 0.2, startDate: toDate('2018-02-01'), endDate: null },
   ]);
 });

@@ -9,8 +9,6 @@ import { truncateName } from '../../utils/names';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import PickerSheet from '../PickerSheet';
-import QueryView from '../QueryView';
-import Screen from '../Screen';
 import CompareSheet from './CompareSheet';
 import PriceChartFrame from './PriceChartFrame';
 
@@ -22,12 +20,7 @@ const ColumnChip = ({ label, type, columns, columnId, onChange }) => {
   const name = options.find(({ value }) => value === columnId)?.label ?? 'None';
   return (
     <>
-      <Chip
-        icon="chevron-down"
-        label={name}
-        aria-label={`${label}: ${name}`}
-        onPress={() => setIsOpen(true)}
-      />
+      <Chip icon="chevron-down" label={`${label}: ${name}`} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PickerSheet
           title={label}
@@ -79,20 +72,9 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
     });
   }
 
-  if (!query.data) {
-    return (
-      <Screen title="Live chart">
-        <QueryView
-          query={query}
-          loadingMessage="Drawing the chart…"
-          errorTitle="The chart could not be drawn"
-        />
-      </Screen>
-    );
-  }
   return (
     <PriceChartFrame
-      model={query.data}
+      query={query}
       saveTask={saveTask}
       isSaved={savedChart?.config === config}
       onSave={handleSave}
@@ -102,25 +84,26 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
     >
       <ChipRow>
         <ColumnChip
-          label="Price column"
+          label="Price"
           type="number"
           columns={dataset.columns}
           columnId={config.yColumnIds[0]}
           onChange={(columnId) => updateConfig({ yColumnIds: [columnId] })}
         />
         <ColumnChip
-          label="Date column"
+          label="Date"
           type="date"
           columns={dataset.columns}
           columnId={config.xColumnId}
           onChange={(xColumnId) => updateConfig({ xColumnId })}
         />
-        {!query.data.emptyMessage && (
+        {!query.data?.emptyMessage && (
           <>
             <Chip icon="git-compare-outline" label="Compare" onPress={() => setIsComparing(true)} />
             <Chip
               icon="list-outline"
-              label="View as table"
+              label="Table"
+              aria-label="View as table"
               onPress={() => navigation.navigate('ChartTable', { chart })}
             />
           </>

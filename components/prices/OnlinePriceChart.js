@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { buildPointFields, buildPointModel } from '../../analysis/prices/pricePoints';
 import { useServices, useSnackbar } from '../../hooks/contexts';
+import { useQuery } from '../../hooks/useQuery';
 import { useTask } from '../../hooks/useTask';
 import { formatLocalDay } from '../../utils/formatDate';
 import { getUserMessage } from '../../utils/messages';
@@ -23,7 +24,10 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
   const [saved, setSaved] = useState({});
   const saveTask = useTask();
   const fields = useMemo(() => buildPointFields(points), [points]);
-  const model = useMemo(() => buildPointModel(assetId, fields, config), [assetId, fields, config]);
+  const query = useQuery(
+    useCallback(() => buildPointModel(assetId, fields, config), [assetId, fields, config]),
+  );
+  const model = query.data;
   // A retry can bring other points, which are then unsaved.
   const { datasetId, chartId, config: savedConfig } = saved.points === points ? saved : {};
 
@@ -56,7 +60,7 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
 
   return (
     <PriceChartFrame
-      model={model}
+      query={query}
       saveTask={saveTask}
       isSaved={savedConfig === config}
       onSave={handleSaveChart}

@@ -1,7 +1,6 @@
 import { bisectRight, max, min, sum } from 'd3-array';
 
 import { DAY_MS } from '../../../utils/formatDate';
-import { yieldIfDue } from '../../../utils/yieldIfDue';
 import { formatSignedRatio, getPriceFormat } from '../../prices/priceFormat';
 import { findIndexAtDate, resolveRange } from '../../prices/priceRanges';
 import { buildPriceSeries, slicePriceSeries } from '../../prices/priceSeries';
@@ -9,6 +8,7 @@ import { computePriceStatistics } from '../../prices/priceStatistics';
 import { buildLineModel } from '../standard/lineModel';
 import { buildLineTable } from '../standard/lineTable';
 import { REBASE_OPTION } from '../standard/rebase';
+import { forEachSlice } from '../standard/slices';
 import {
   ASSET_ROLE,
   describeDates,
@@ -30,7 +30,7 @@ const getFirstDate = ({ series }) => series.dates[0];
 const getLastDate = ({ series }) => series.dates[series.dates.length - 1];
 
 // Returns `{ name, column, buildSeries }` for each asset of the chart's dataset, then for each compared one.
-function listSources({ fields, rowIndexes, comparedSeries, datasetName }) {
+async function listSources({ fields, rowIndexes, comparedSeries, datasetName }) {
   const [price] = fields.yColumnIds;
   const datasetNames = [datasetName, ...comparedSeries.map((compared) => compared.datasetName)];
   // Two columns of one dataset are told apart by their own names.
@@ -38,7 +38,7 @@ function listSources({ fields, rowIndexes, comparedSeries, datasetName }) {
     datasetNames.indexOf(name) === datasetNames.lastIndexOf(name) ? name : `${column.name} · ${name}`;
 
   const columns = { dates: fields.xColumnId.values, prices: price.values };
-  const ownSources = [...groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId)].map(
+  const ownSources = [...(await groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId))].map(
     ([asset, buildSeries]) => ({
       name: asset || getName(datasetName, price.column),
       column: price.column,
@@ -66,20 +66,22 @@ const findGapDate = (previousDate, nextDate) =>
   nextDate - previousDate > DAY_MS ? nextDate - DAY_MS : Math.floor((previousDate + nextDate) / 2);
 
 // The first price is the one in force on `startDate`, and is drawn there. A null marks each gap.
-function buildLine({ dates, prices, gapIndexes }, startDate) {
-  const xValues = [startDate].concat(dates.slice(1));
-  if (gapIndexes.length === 0) return { xValues, yValues: prices };
-  const gapIndexSet = new Set(gapIndexes);
-  const line = { xValues: [], yValues: [] };
-  xValues.forEach((date, index) => {
-    if (gapIndexSet.has(index)) {
-      line.xValues.push(findGapDate(xValues[index - 1], date));
-      line.yValues.push(null);
+async function buildLine({ dates, prices, gapIndexes }, startDate) {
+  const xValues = [];
+  const yValues = [];
+  let gapCount = 0;
+  await forEachSlice(dates.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      if (index === gapIndexes[gapCount]) {
+        gapCount += 1;
+        xValues.push(findGapDate(xValues[xValues.length - 1], dates[index]));
+        yValues.push(null);
+      }
+      xValues.push(index === 0 ? startDate : dates[index]);
+      yValues.push(prices[index]);
     }
-    line.xValues.push(date);
-    line.yValues.push(prices[index]);
   });
-  return line;
+  return { xValues, yValues };
 }
 
 function describeDisjointDates(histories) {
@@ -105,12 +107,11 @@ function listNotices(allHistories, omittedCount, isCropped) {
 }
 
 async function buildChartModel(input) {
-  const { config, fields, signal } = input;
-  const { sources, omittedCount } = listSources(input);
+  const { config, fields } = input;
+  const { sources, omittedCount } = await listSources(input);
   const allHistories = [];
   for (const { buildSeries, ...source } of sources) {
-    await yieldIfDue(signal);
-    allHistories.push({ ...source, ...buildSeries() });
+    allHistories.push({ ...source, ...(await buildSeries()) });
   }
   const histories = allHistories.filter(({ series }) => series.dates.length > 0);
   const title = histories.map(({ name }) => name).join(' vs ') || input.datasetName;
@@ -124,15 +125,14 @@ async function buildChartModel(input) {
   const startDate = max(histories, ({ series: { dates } }) => dates[findIndexAtDate(dates, rangeStart)]);
   const lines = [];
   for (const { name, column, series: history } of histories) {
-    await yieldIfDue(signal);
     const { dates, prices } = history;
     const series = slicePriceSeries(history, findIndexAtDate(dates, startDate), bisectRight(dates, endDate));
     const valueFormat = getPriceFormat(column, config.unit, prices);
     lines.push({
       name,
       valueFormat,
-      statistics: computePriceStatistics(series),
-      ...buildLine(series, startDate),
+      statistics: await computePriceStatistics(series),
+      ...(await buildLine(series, startDate)),
     });
   }
 

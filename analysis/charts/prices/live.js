@@ -5,6 +5,7 @@ import { formatChange, getPriceFormat } from '../../prices/priceFormat';
 import { findIndexAtDate, resolveRange } from '../../prices/priceRanges';
 import { computeMovingAverage, slicePriceSeries } from '../../prices/priceSeries';
 import { computePriceStatistics } from '../../prices/priceStatistics';
+import { measureValues } from '../standard/statistics';
 import { formatValue } from '../valueFormat';
 import {
   ASSET_ROLE,
@@ -30,25 +31,26 @@ const CANDLE_ROLES = [
 const getAverageKey = (period) => `showsAverage${period}`;
 
 // An average draws on the prices before the range, so that it starts with the range.
-function buildAverages(config, prices, startIndex) {
-  return AVERAGE_PERIODS.filter((period) => period <= prices.length).map((period) => ({
-    label: `MA ${period}`,
-    optionKey: getAverageKey(period),
-    values: config[getAverageKey(period)] ? computeMovingAverage(prices, period, startIndex) : null,
-  }));
+async function buildAverages(config, prices, startIndex) {
+  const averages = [];
+  for (const period of AVERAGE_PERIODS.filter((candidate) => candidate <= prices.length)) {
+    const optionKey = getAverageKey(period);
+    const values = config[optionKey] ? await computeMovingAverage(prices, period, startIndex) : null;
+    averages.push({ label: `MA ${period}`, optionKey, values });
+  }
+  return averages;
 }
 
-function isAboveZero({ opens, lows }, statistics, averages, showsCandles) {
-  const hasNonPositive = (values) => values?.some((value) => value !== null && value <= 0);
-  const hasNegative = (values) => values.some((value) => value < 0);
-  return (
-    statistics.low.price > 0 &&
-    !averages.some(({ values }) => hasNonPositive(values)) &&
-    !(showsCandles && (hasNegative(opens) || hasNegative(lows)))
-  );
+async function isAboveZero({ prices, opens, lows }, averages, showsCandles) {
+  for (const values of [prices, ...averages.map((average) => average.values ?? [])])
+    if ((await measureValues(values)).min <= 0) return false;
+  // A candle reads a zero as unknown.
+  for (const values of showsCandles ? [opens, lows] : [])
+    if ((await measureValues(values)).min < 0) return false;
+  return true;
 }
 
-function buildChartModel({ config, fields, rowIndexes, datasetName }) {
+async function buildChartModel({ config, fields, rowIndexes, datasetName }) {
   const [price] = fields.yColumnIds;
   const columns = {
     dates: fields.xColumnId.values,
@@ -57,22 +59,22 @@ function buildChartModel({ config, fields, rowIndexes, datasetName }) {
     highs: fields.highColumnId?.values,
     lows: fields.lowColumnId?.values,
   };
-  const seriesBuilders = groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId);
-  const assets = [...seriesBuilders.keys()].sort();
+  const seriesBuilders = await groupSeriesByAsset(columns, rowIndexes, fields.groupColumnId);
+  const assets = [...seriesBuilders.keys()];
   const asset = assets.includes(config.asset) ? config.asset : assets[0];
   const title = `${asset || datasetName} · ${price.column.name}`;
-  const { series: history, ...skippedCounts } = seriesBuilders.get(asset)?.() ?? {};
+  const { series: history, ...skippedCounts } = (await seriesBuilders.get(asset)?.()) ?? {};
   if (!history?.dates.length) return { title, emptyMessage: NO_PRICES_MESSAGE };
 
   const { dates } = history;
   const { range, availableRanges, startDate } = resolveRange(config.range, dates[0], dates[dates.length - 1]);
   const startIndex = findIndexAtDate(dates, startDate);
   const series = slicePriceSeries(history, startIndex);
-  const statistics = computePriceStatistics(series);
-  const averages = buildAverages(config, history.prices, startIndex);
+  const statistics = await computePriceStatistics(series);
+  const averages = await buildAverages(config, history.prices, startIndex);
   const canShowCandles = hasCandles(history);
   const showsCandles = Boolean(config.showsCandles) && canShowCandles;
-  const isLogScale = Boolean(config.isLogScale) && isAboveZero(series, statistics, averages, showsCandles);
+  const isLogScale = Boolean(config.isLogScale) && (await isAboveZero(series, averages, showsCandles));
   const valueFormat = getPriceFormat(price.column, config.unit, history.prices);
   const dateText = describeDates(statistics.startDate, statistics.endDate);
   const lastPriceText = formatValue(series.prices[series.prices.length - 1], valueFormat);

@@ -1,10 +1,9 @@
-import { group, range } from 'd3-array';
-
 import { formatDay } from '../../../utils/formatDate';
 import { findPriceColumns } from '../../prices/priceColumns';
 import { PRICE_RANGES } from '../../prices/priceRanges';
-import { buildPriceSeries, mapArrays } from '../../prices/priceSeries';
+import { buildPriceSeries, selectRows } from '../../prices/priceSeries';
 import { describeSkippedRows } from '../notices';
+import { forEachSlice } from '../standard/slices';
 
 // What the live and the comparison chart share: their roles, options and way from fields to series.
 
@@ -46,15 +45,25 @@ export function mapPriceColumns({ columns, valueColumns, categoryColumns }) {
  * Returns a Map from each asset in `assetField` to a function that builds its price series from
  * `columns`. Without that field, the only key is null.
  */
-export function groupSeriesByAsset(columns, rowIndexes, assetField) {
+export async function groupSeriesByAsset(columns, rowIndexes, assetField) {
   if (!assetField) return new Map([[null, () => buildPriceSeries(columns, rowIndexes)]]);
-  const indexesByAsset = group(range(columns.dates.length), (index) => assetField.values[index].trim());
-  return new Map(
-    [...indexesByAsset].map(([asset, indexes]) => {
-      const selectRows = (values) => indexes.map((index) => values[index]);
-      return [asset, () => buildPriceSeries(mapArrays(columns, selectRows), selectRows(rowIndexes))];
-    }),
-  );
+  const indexesByAsset = new Map();
+  await forEachSlice(columns.dates.length, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const asset = assetField.values[index].trim();
+      if (!indexesByAsset.has(asset)) indexesByAsset.set(asset, []);
+      indexesByAsset.get(asset).push(index);
+    }
+  });
+
+  async function buildAssetSeries(asset) {
+    const { rowIndexes: assetRowIndexes, ...assetColumns } = await selectRows(
+      { ...columns, rowIndexes },
+      indexesByAsset.get(asset),
+    );
+    return buildPriceSeries(assetColumns, assetRowIndexes);
+  }
+  return new Map([...indexesByAsset.keys()].sort().map((asset) => [asset, () => buildAssetSeries(asset)]));
 }
 
 /** Returns the notices for the counts that `buildPriceSeries` reports. */

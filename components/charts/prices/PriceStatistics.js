@@ -1,4 +1,3 @@
-import { describeDates } from '../../../analysis/charts/prices/priceFields';
 import { formatValue } from '../../../analysis/charts/valueFormat';
 import { formatRatio, formatSignedPrice, formatSignedRatio } from '../../../analysis/prices/priceFormat';
 import { formatDay } from '../../../utils/formatDate';
@@ -10,7 +9,9 @@ const MIN_THREE_COLUMN_WIDTH = 480;
 
 function describeDrawdown(maxDrawdown) {
   if (!maxDrawdown) return 'Needs a price above zero';
-  return maxDrawdown.ratio < 0 ? describeDates(maxDrawdown.peakDate, maxDrawdown.troughDate) : 'Never fell';
+  return maxDrawdown.ratio < 0
+    ? `${formatDay(maxDrawdown.peakDate)} to\n${formatDay(maxDrawdown.troughDate)}`
+    : 'Never fell';
 }
 
 function listFigures({ change, annualizedReturn, volatility, maxDrawdown, high, low }, valueFormat) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../../theme';
 import { MIN_TARGET_SIZE } from '../../../theme/tokens';
+import Button from '../../Button';
 import IconButton from '../../IconButton';
 import SegmentedControl from '../../SegmentedControl';
 
@@ -17,21 +18,8 @@ const ReplayControls = ({ replay }) => {
   const { index, lastIndex, isPlaying } = replay;
   const stepCount = Math.min(MAX_STEP_COUNT, lastIndex);
   return (
-    <View>
-      <Slider
-        aria-label="Replay position"
-        maximumValue={stepCount}
-        step={1}
-        tapToSeek
-        value={Math.round((index / lastIndex) * stepCount)}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
-        onSlidingStart={replay.pause}
-        onValueChange={(step) => replay.seek(Math.round((step / stepCount) * lastIndex))}
-        style={styles.slider}
-      />
-      <View style={styles.buttons}>
+    <View style={styles.controls}>
+      <View style={styles.row}>
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           label={isPlaying ? 'Pause' : 'Play'}
@@ -39,12 +27,27 @@ const ReplayControls = ({ replay }) => {
           onPress={isPlaying ? replay.pause : replay.play}
           style={styles.play}
         />
-        <IconButton
+        <Slider
+          aria-label="Replay position"
+          maximumValue={stepCount}
+          step={1}
+          tapToSeek
+          value={Math.round((index / lastIndex) * stepCount)}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          onSlidingStart={replay.pause}
+          onValueChange={(step) => replay.seek(Math.round((step / stepCount) * lastIndex))}
+          style={styles.slider}
+        />
+      </View>
+      <View style={styles.row}>
+        <Button
           icon="play-skip-back"
-          size={20}
           label="Restart"
+          variant="secondary"
+          isCompact
           onPress={replay.restart}
-          style={styles.restart}
         />
         <View style={styles.speed}>
           <SegmentedControl
@@ -60,11 +63,11 @@ const ReplayControls = ({ replay }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  slider: { height: MIN_TARGET_SIZE },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  controls: { gap: spacing.sm },
+  slider: { flex: 1, height: MIN_TARGET_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   play: { width: 48, height: 48, borderRadius: 24, backgroundColor: colors.primary },
-  restart: { borderRadius: MIN_TARGET_SIZE / 2, backgroundColor: colors.tint },
-  speed: { flex: 1, maxWidth: 190, marginLeft: 'auto' },
+  speed: { flex: 1 },
 }));
 
 export default ReplayControls;

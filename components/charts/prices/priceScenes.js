@@ -25,21 +25,32 @@ const REPLAY_LINE_POINT_COUNT = 120;
 const REPLAY_CANDLE_COUNT = 45;
 // The marks of a replay are drawn this fraction of a window ahead, and then only scrolled.
 const REPLAY_OVERSCAN_RATIO = 1 / 3;
+const MAX_OVERSHOOT_RATIO = 0.12;
 const RIGHT_MARGIN = 8;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const listShownAverages = ({ averages }) => averages.filter(({ values }) => values);
 
-function layOutPrices(model, size, xAxis, indexes, candles) {
+const buildEnclosingAxis = ({ isLogScale, valueFormat }, min, max) =>
+  (isLogScale ? buildLogAxis : buildValueAxis)(min, max, valueFormat);
+
+// The prices may pass the outer ticks a little, where a further tick would leave much of the plot empty.
+function buildFittedAxis(model, min, max) {
+  if (model.isLogScale) return buildEnclosingAxis(model, min, max);
+  const overshoot = (max - min) * MAX_OVERSHOOT_RATIO;
+  const { domain, ticks } = buildEnclosingAxis(model, min + overshoot, max - overshoot);
+  return { domain: [Math.min(min, domain[0]), Math.max(max, domain[1])], ticks };
+}
+
+function layOutPrices(model, size, { xAxis, indexes, candles, buildYAxis = buildFittedAxis }) {
   const prices = candles
     ? candles.flatMap(({ high, low }) => [high, low])
     : indexes.map((index) => model.series.prices[index]);
   const averages = listShownAverages(model).flatMap(({ values }) => indexes.map((index) => values[index]));
-  const buildYAxis = model.isLogScale ? buildLogAxis : buildValueAxis;
   return layOutPlot({
     ...size,
     xAxis,
-    yAxis: buildYAxis(...extent(prices.concat(averages)), model.valueFormat),
+    yAxis: buildYAxis(model, ...extent(prices.concat(averages))),
     rightMargin: RIGHT_MARGIN,
     createYScale: model.isLogScale ? scaleLog : scaleLinear,
   });
@@ -58,7 +69,7 @@ function buildLineScene(model, size, domain, firstIndex, lastIndex) {
     ? Math.floor(MAX_CHART_POINT_COUNT / (model.isSampled ? listShownAverages(model).length + 1 : 1))
     : THUMBNAIL_POINT_COUNT;
   const indexes = sampleIndexes(prices, maxPointCount, firstIndex, lastIndex + 1, dates);
-  const layout = layOutPrices(model, size, buildTimeAxis(...domain), indexes, null);
+  const layout = layOutPrices(model, size, { xAxis: buildTimeAxis(...domain), indexes });
   return {
     layout,
     indexes,
@@ -78,7 +89,11 @@ function buildCandleScene(model, size, firstIndex, lastIndex) {
     value: bisectLeft(indexes, value),
     label,
   }));
-  const layout = layOutPrices(model, size, { domain: [-0.5, candles.length - 0.5], ticks }, indexes, candles);
+  const layout = layOutPrices(model, size, {
+    xAxis: { domain: [-0.5, candles.length - 0.5], ticks },
+    indexes,
+    candles,
+  });
   return {
     layout,
     indexes,
@@ -134,7 +149,13 @@ export function buildReplayScene(model, size, latestIndex) {
       .map(({ value, label }) => ({ value: value - scrollCount, label })),
   };
   const visibleCandles = candles?.filter(({ lastIndex }) => isVisible(lastIndex));
-  const layout = layOutPrices(model, size, xAxis, indexes.filter(isVisible), visibleCandles);
+  // An axis that ends on round values seldom changes, so the marks seldom need drawing again.
+  const layout = layOutPrices(model, size, {
+    xAxis,
+    indexes: indexes.filter(isVisible),
+    candles: visibleCandles,
+    buildYAxis: buildEnclosingAxis,
+  });
   const { xScale, yAxis, left } = layout;
 
   return {
