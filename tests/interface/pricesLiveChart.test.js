@@ -27,8 +27,24 @@ const pressNow = (name, role = 'button') => fireEvent.press(screen.getByRole(rol
 const seekTo = (step) => fireEvent(screen.getByLabelText('Replay position'), 'valueChange', step);
 const scrubTo = (x) => act(() => fireGestureHandler(getByGestureTestId('scrub'), [{ x }, { x }, { x }]));
 
+// React's scheduler needs the other timers, and stalls if they are replaced while it has work queued.
+const REAL_TIMER_APIS = [
+  'Date',
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setTimeout',
+  'clearTimeout',
+];
+const installFakeInterval = () => jest.useFakeTimers({ doNotFake: REAL_TIMER_APIS });
+
 function startReplay() {
-  jest.useFakeTimers();
+  installFakeInterval();
   pressNow('Play');
 }
 
@@ -130,7 +146,7 @@ describe('a replay', () => {
     await openPriceChart();
     seekTo(150);
 
-    jest.useFakeTimers();
+    installFakeInterval();
     pressNow('Restart');
     advanceTime(250);
 
