@@ -69,6 +69,13 @@ export async function findDataset(executor, datasetId) {
   return record ? toDataset(record) : null;
 }
 
+export async function findHiddenDataset(executor, datasetId) {
+  const record = await executor.readFirst('SELECT * FROM datasets WHERE id = ? AND NOT is_complete', [
+    datasetId,
+  ]);
+  return record ? toDataset(record) : null;
+}
+
 /** Counts the dataset's own charts, and the charts of other datasets that draw a series from it. */
 export function countDependentCharts(executor, datasetId) {
   return executor.readFirst(

@@ -6,6 +6,7 @@ import { exportMessages } from './exportMessages';
 import { importMessages } from './importMessages';
 import { lotteryMessages } from './lotteryMessages';
 import { priceMessages } from './priceMessages';
+import { updateMessages } from './updateMessages';
 
 const MESSAGES_BY_CODE = {
   ...backupMessages,
@@ -16,6 +17,7 @@ const MESSAGES_BY_CODE = {
   ...importMessages,
   ...lotteryMessages,
   ...priceMessages,
+  ...updateMessages,
 };
 
 // SQLite, Android and iOS report a full disk only in the text of their errors.

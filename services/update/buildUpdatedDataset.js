@@ -1,0 +1,66 @@
+import { createRowConverter } from '../../analysis/columnMatching';
+import { createRowParser } from '../../analysis/values';
+import { saveColumns } from '../../database/columnRepository';
+import { insertDataset, updateDataset } from '../../database/datasetRepository';
+import { saveRows, updateRows } from '../../database/rowRepository';
+import { AppError } from '../../utils/AppError';
+import { MAX_ROW_COUNT } from '../../utils/limits';
+import { scaleProgress } from '../../utils/scaleProgress';
+import { forEachRowBatch } from '../rowBatches';
+
+/**
+ * Returns `{ addedRowCount, rowCount, refusal }` for applying `update` with `settings`, which are
+ * `{ mode: 'replace' | 'append', skipsKnownRows }`. `refusal` is an AppError or null.
+ */
+export function summarizeUpdate({ dataset, fileDataset, knownRowIndexes }, { mode, skipsKnownRows }) {
+  if (mode === 'replace')
+    return { addedRowCount: fileDataset.rowCount, rowCount: fileDataset.rowCount, refusal: null };
+  const totalsRowCount = fileDataset.totalsRowIndex === null ? 0 : 1;
+  const addedRowCount = fileDataset.rowCount - totalsRowCount - (skipsKnownRows ? knownRowIndexes.size : 0);
+  const rowCount = dataset.rowCount + addedRowCount;
+  const message = `rowCount ${rowCount} exceeds MAX_ROW_COUNT ${MAX_ROW_COUNT}`;
+  return {
+    addedRowCount,
+    rowCount,
+    refusal: rowCount > MAX_ROW_COUNT ? new AppError('UPDATE_TOO_LONG', message, { rowCount }) : null,
+  };
+}
+
+/** Stores what the dataset will hold after `update` as the hidden dataset `id`. */
+export async function buildUpdatedDataset(database, id, update, settings, options) {
+  const { dataset, fileDataset, match, knownRowIndexes } = update;
+  const { rowCount, refusal } = summarizeUpdate(update, settings);
+  if (refusal) throw refusal;
+  const isAppending = settings.mode === 'append';
+  const { sourceType, sheetName, totalsRowIndex, hasEdits } = isAppending ? dataset : fileDataset;
+  const parseRow = createRowParser(match.columns);
+  const convertCells = createRowConverter(match);
+  const padding = match.newColumns.map(() => '');
+  let nextRowIndex = isAppending ? dataset.nextRowIndex : 0;
+
+  const toKeptRow = ({ index, cells }) => [index, [...cells, ...padding], parseRow([...cells, ...padding])];
+  const copyStoredRows = (rows) => updateRows(database, id, rows.map(toKeptRow));
+
+  // Appended, the file's totals row would count as data.
+  const isSkipped = ({ index }) =>
+    isAppending &&
+    (index === fileDataset.totalsRowIndex || (settings.skipsKnownRows && knownRowIndexes.has(index)));
+  async function copyFileRows(rows) {
+    const addedRows = rows.filter((row) => !isSkipped(row)).map((row) => convertCells(row.cells));
+    await saveRows(
+      database,
+      id,
+      nextRowIndex,
+      addedRows.map((cells) => [cells, parseRow(cells)]),
+    );
+    nextRowIndex += addedRows.length;
+  }
+
+  await insertDataset(database, { ...dataset, id, sourceType, sheetName });
+  await saveColumns(database, id, match.columns);
+  const keptFraction = isAppending ? 0.5 : 0;
+  if (isAppending)
+    await forEachRowBatch(database, dataset, copyStoredRows, scaleProgress(options, 0, keptFraction));
+  await forEachRowBatch(database, fileDataset, copyFileRows, scaleProgress(options, keptFraction, 1));
+  await updateDataset(database, id, { rowCount, nextRowIndex, totalsRowIndex, hasEdits });
+}

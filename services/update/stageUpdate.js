@@ -1,0 +1,151 @@
+import {
+  createRowConverter,
+  createRowKeyReader,
+  findNamesake,
+  matchColumns,
+} from '../../analysis/columnMatching';
+import { createValueParser, isEmptyCell } from '../../analysis/values';
+import { deleteDataset } from '../../database/datasetRepository';
+import { AppError } from '../../utils/AppError';
+import { MAX_COLUMN_COUNT } from '../../utils/limits';
+import { scaleProgress } from '../../utils/scaleProgress';
+import { forEachRowBatch } from '../rowBatches';
+import { readHiddenDataset } from './readHiddenDataset';
+
+// The dataset's own sheet, header choice and formats are the defaults for reading the newer file.
+async function previewLikeDataset(imports, dataset, file, choices, signal) {
+  const formats = dataset.columns.map(({ format }) => format);
+  const options = {
+    hasHeader: dataset.hasHeader,
+    dateOrder: formats.find(({ dateOrder }) => dateOrder && dateOrder !== 'ymd')?.dateOrder,
+    decimalSeparator: formats.find(({ decimalSeparator }) => decimalSeparator)?.decimalSeparator,
+    ...choices,
+  };
+  const { sheets } = await imports.previewFile(file, options, { signal });
+  options.sheetName ??= sheets.find(({ name, isEmpty }) => name === dataset.sheetName && !isEmpty)?.name;
+  return { options, preview: await imports.previewFile(file, options, { signal }) };
+}
+
+function overrideMatchingTypes(dataset, { columns, firstColumnIndex }) {
+  const overrides = columns.flatMap(({ name, index }) => {
+    const column = findNamesake(dataset.columns, name);
+    return column ? [[firstColumnIndex + index, { type: column.type }]] : [];
+  });
+  return Object.fromEntries(overrides);
+}
+
+// Each stored row accounts for one row of the file, so a row that really occurs twice is kept twice.
+async function compareRows(database, dataset, fileDataset, match, options) {
+  const sharedColumns = dataset.columns.filter(({ index }) => match.sources[index]);
+  const getRowKey = createRowKeyReader(sharedColumns);
+  const countsByKey = new Map();
+  function countStoredRows(rows) {
+    for (const { cells } of rows) {
+      const key = getRowKey(cells);
+      countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+    }
+  }
+  await forEachRowBatch(database, dataset, countStoredRows, scaleProgress(options, 0, 0.5));
+
+  const convertCells = createRowConverter(match);
+  const typedColumns = sharedColumns
+    .filter(({ type }) => type !== 'text')
+    .map((column) => ({ column, parseValue: createValueParser(column) }));
+  const knownRowIndexes = new Set();
+  let mismatchCount = 0;
+  function checkFileRows(rows) {
+    for (const row of rows.filter(({ index }) => index !== fileDataset.totalsRowIndex)) {
+      const cells = convertCells(row.cells);
+      const key = getRowKey(cells);
+      if (countsByKey.get(key) > 0) {
+        countsByKey.set(key, countsByKey.get(key) - 1);
+        knownRowIndexes.add(row.index);
+      }
+      mismatchCount += typedColumns.filter(
+        ({ column, parseValue }) =>
+          parseValue(cells[column.index]) === null && !isEmptyCell(cells[column.index], column),
+      ).length;
+    }
+  }
+  await forEachRowBatch(database, fileDataset, checkFileRows, scaleProgress(options, 0.5, 1));
+  return { knownRowIndexes, mismatchCount };
+}
+
+async function listAffectedChartNames(charts, datasetId, missingColumns) {
+  const missingIds = new Set(missingColumns.map(({ id }) => id));
+  const listColumnIds = ({ datasetId: ownerId, config, filter, comparedSeries }) => [
+    ...(ownerId === datasetId
+      ? [...Object.values(config).flat(), ...(filter?.conditions ?? []).map(({ columnId }) => columnId)]
+      : []),
+    ...comparedSeries
+      .filter((series) => series.datasetId === datasetId)
+      .flatMap(({ xColumnId, yColumnId }) => [xColumnId, yColumnId]),
+  ];
+  return (await charts.listCharts())
+    .filter((chart) => listColumnIds(chart).some((id) => missingIds.has(id)))
+    .map(({ name }) => name);
+}
+
+/**
+ * Imports `file` as a hidden dataset and compares it with the dataset `datasetId`. `choices` are
+ * import options. Returns `{ sheets, sheetName, error }` if the sheet cannot be used, and otherwise
+ * the update: `{ sheets, sheetName, dataset, fileDataset, match, knownRowIndexes, mismatchCount,
+ * affectedChartNames, questions, notices }`.
+ */
+export async function stageUpdate({ database, services }, datasetId, file, choices = {}, taskOptions = {}) {
+  const dataset = await services.datasets.getDataset(datasetId);
+  const { options, preview } = await previewLikeDataset(
+    services.imports,
+    dataset,
+    file,
+    choices,
+    taskOptions.signal,
+  );
+  const overview = { sheets: preview.sheets, sheetName: preview.sheetName };
+  if (preview.error) return { ...overview, error: preview.error };
+  const columnOverrides = overrideMatchingTypes(dataset, preview);
+  if (Object.keys(columnOverrides).length === 0) {
+    return {
+      ...overview,
+      error: new AppError('NO_MATCHING_COLUMNS', `no column of ${file.name} is in dataset ${datasetId}`),
+    };
+  }
+
+  const importOptions = { ...options, columnOverrides, isHidden: true };
+  const {
+    datasetId: fileDatasetId,
+    questions,
+    notices,
+  } = await services.imports.importFile(file, importOptions, scaleProgress(taskOptions, 0, 0.5));
+  try {
+    const fileDataset = await readHiddenDataset(database, fileDatasetId);
+    const match = matchColumns(dataset.columns, fileDataset.columns);
+    if (match.columns.length > MAX_COLUMN_COUNT) {
+      throw new AppError(
+        'UPDATE_TOO_WIDE',
+        `columnCount ${match.columns.length} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`,
+      );
+    }
+    const comparison = await compareRows(
+      database,
+      dataset,
+      fileDataset,
+      match,
+      scaleProgress(taskOptions, 0.5, 1),
+    );
+    const affectedChartNames = await listAffectedChartNames(services.charts, datasetId, match.missingColumns);
+    return {
+      ...overview,
+      ...comparison,
+      dataset,
+      fileDataset,
+      match,
+      affectedChartNames,
+      questions,
+      notices,
+    };
+  } catch (stagingError) {
+    await deleteDataset(database, fileDatasetId);
+    throw stagingError;
+  }
+}
