@@ -1,3 +1,4 @@
+import { exportReport } from '../report/exportReport';
 import { exportChart } from './exportChart';
 import { exportTable } from './exportTable';
 import { exportWorkbook } from './exportWorkbook';
@@ -11,4 +12,5 @@ export const EXPORTERS_BY_KIND = {
   table: exportTable,
   workbook: exportWorkbook,
   chart: exportChart,
+  report: exportReport,
 };

@@ -1,0 +1,45 @@
+import { findMainValueColumn } from '../../analysis/charts/datasetProfile';
+import { pieChart } from '../../analysis/charts/standard/pie';
+import { createInitialConfig } from '../../analysis/charts/suggestCharts';
+import { describeLargestCategory, describeMissingData, describePeriodChange } from '../../analysis/findings';
+import { yieldToEventLoop } from '../../utils/cancellation';
+import { getExcludedRowIndex } from '../createViewService';
+
+async function findLargestCategory({ charts }, dataset, profile, signal) {
+  if (profile.categoryColumns.length === 0) return null;
+  const chart = {
+    datasetId: dataset.id,
+    type: pieChart.type,
+    config: createInitialConfig(pieChart, profile),
+  };
+  const model = await charts.loadChartModel(chart, { signal });
+  const finding = describeLargestCategory(model);
+  return finding && [finding, ...model.notices].join(' ');
+}
+
+async function findPeriodChange({ views }, dataset, profile) {
+  const [dateColumn] = profile.dateColumns;
+  const valueColumn = findMainValueColumn(profile);
+  if (!dateColumn || !valueColumn) return null;
+  const view = { sort: { columnId: dateColumn.id }, excludedRowIndex: getExcludedRowIndex(dataset) };
+  const dates = await views.loadColumnValues(dataset, view, dateColumn);
+  return describePeriodChange(valueColumn, dates, await views.loadColumnValues(dataset, view, valueColumn));
+}
+
+/** Returns `{ dataset, columnProfiles, findings }`, the computed content of the dataset's report. */
+export async function loadReport(services, datasetId, { signal, onProgress } = {}) {
+  const dataset = await services.datasets.getDataset(datasetId);
+  const profile = await services.charts.loadProfile(dataset);
+  const columnProfiles = [];
+  for (const column of profile.columns) {
+    columnProfiles.push({ column, ...(await services.data.loadColumnProfile(dataset, column, { signal })) });
+    onProgress?.(columnProfiles.length / dataset.columns.length);
+    await yieldToEventLoop(signal);
+  }
+  const findings = [
+    await findLargestCategory(services, dataset, profile, signal),
+    await findPeriodChange(services, dataset, profile),
+    describeMissingData(columnProfiles),
+  ];
+  return { dataset, columnProfiles, findings: findings.filter(Boolean) };
+}
