@@ -13,7 +13,7 @@ const DatasetCard = ({ dataset, ...cardProps }) => {
   ];
   return (
     <ListCard
-      icon={icon}
+      icon={dataset.isSample ? 'flask-outline' : icon}
       title={dataset.name}
       details={[facts.filter(Boolean).join(' · '), `Updated ${formatLocalDay(dataset.updatedAt)}`]}
       {...cardProps}

@@ -25,6 +25,8 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
               <AppText
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'secondaryText'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {option.label}

@@ -8,7 +8,9 @@ import ChartBuilderScreen from '../screens/ChartBuilderScreen';
 import ChartTableScreen from '../screens/ChartTableScreen';
 import FullScreenChartScreen from '../screens/FullScreenChartScreen';
 import LicencesScreen from '../screens/LicencesScreen';
+import ReportScreen from '../screens/ReportScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+import UpdateDatasetScreen from '../screens/UpdateDatasetScreen';
 import { useTheme } from '../theme';
 import { BACKUP_ROUTES } from './routes/backupRoutes';
 import { DATA_ROUTES } from './routes/dataRoutes';
@@ -26,6 +28,8 @@ const ROUTES = [
   // A swipe from the edge pans the chart instead of leaving it.
   { name: 'FullScreenChart', component: FullScreenChartScreen, options: { gestureEnabled: false } },
   { name: 'ChartTable', component: ChartTableScreen },
+  { name: 'UpdateDataset', component: UpdateDatasetScreen },
+  { name: 'Report', component: ReportScreen },
   { name: 'Settings', component: SettingsScreen },
   { name: 'Licences', component: LicencesScreen },
   ...IMPORT_ROUTES,

@@ -10,12 +10,16 @@ import IconButton from '../components/IconButton';
 import QueryView from '../components/QueryView';
 import Screen from '../components/Screen';
 import SearchableCardList from '../components/SearchableCardList';
+import { useServices } from '../hooks/contexts';
 import { useDatasets } from '../hooks/useDataset';
 import { useImportPicker } from '../hooks/useImportPicker';
+import { useTask } from '../hooks/useTask';
 
 const HomeScreen = ({ navigation }) => {
   const query = useDatasets();
   const picker = useImportPicker({ allowsMultiple: true });
+  const { samples } = useServices();
+  const sampleTask = useTask();
   const [menuDataset, setMenuDataset] = useState(null);
 
   const renderCard = (dataset) => (
@@ -28,7 +32,9 @@ const HomeScreen = ({ navigation }) => {
 
   const headerActions = (
     <>
-      {query.data?.length > 0 && <Button label="Import" icon="add" isCompact onPress={picker.pickFiles} />}
+      {query.data?.length > 0 && !sampleTask.isRunning && (
+        <Button label="Import" icon="add" isCompact onPress={picker.pickFiles} />
+      )}
       <IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </>
   );
@@ -37,14 +43,20 @@ const HomeScreen = ({ navigation }) => {
     <Screen isTab title="Plotsheet" actions={headerActions}>
       <QueryView query={query}>
         {(datasets) =>
-          datasets.length === 0 ? (
+          datasets.length === 0 || sampleTask.isRunning ? (
             <EmptyState
               illustration={<EmptyIllustration />}
               title="No data yet"
               message="Import a CSV, XLSX or XLS file to chart, search and convert it."
             >
-              <ErrorBanner error={picker.error} />
+              <ErrorBanner error={picker.error ?? sampleTask.error} />
               <Button label="Import" icon="add" onPress={picker.pickFiles} />
+              <Button
+                label="Try sample data"
+                variant="plain"
+                isBusy={sampleTask.isRunning}
+                onPress={() => sampleTask.run(samples.addSamples)}
+              />
             </EmptyState>
           ) : (
             <SearchableCardList

@@ -1,20 +1,13 @@
 import { createRowParser } from '../analysis/values';
-import { listColumns, saveColumns } from '../database/columnRepository';
+import { saveColumns } from '../database/columnRepository';
 import * as datasetRepository from '../database/datasetRepository';
 import { saveRows } from '../database/rowRepository';
-import { AppError } from '../utils/AppError';
 import { yieldToEventLoop } from '../utils/cancellation';
 import { truncateName, validateName } from '../utils/names';
+import { readDataset } from './data/readRecords';
 import { getBatchRowCount } from './rowBatches';
 
 export function createDatasetService({ database, adapters, changes, services }) {
-  /** Returns the dataset with its `columns`, or throws `DATASET_NOT_FOUND`. */
-  async function getDataset(datasetId) {
-    const dataset = await datasetRepository.findDataset(database, datasetId);
-    if (!dataset) throw new AppError('DATASET_NOT_FOUND', `no dataset has id ${datasetId}`);
-    return { ...dataset, columns: await listColumns(database, datasetId) };
-  }
-
   /**
    * Stores a dataset that the app generated and returns its id. `columns` are
    * `{ name, type, format }` and `rows` are arrays of cell text.
@@ -58,11 +51,12 @@ export function createDatasetService({ database, adapters, changes, services }) 
   async function deleteDataset(datasetId) {
     await datasetRepository.deleteDataset(database, datasetId);
     changes.reportGlobalChange();
+    await services.updates.discardUndo(datasetId);
     await services.exports.deleteOrphanedFiles();
   }
 
   return {
-    getDataset,
+    getDataset: (datasetId) => readDataset(database, datasetId),
     createDataset,
     deleteDataset,
     listDatasets: () => datasetRepository.listDatasets(database),

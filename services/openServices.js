@@ -4,12 +4,14 @@ import { createBackupService } from './backup/createBackupService';
 import { createChartService } from './charts/createChartService';
 import { createChangeTracker } from './createChangeTracker';
 import { createDatasetService } from './createDatasetService';
+import { createSampleService } from './createSampleService';
 import { createViewService } from './createViewService';
 import { createDataService } from './data/createDataService';
 import { createExportService } from './export/createExportService';
 import { createImportService } from './import/createImportService';
 import { createLotteryService } from './lottery/createLotteryService';
 import { createPriceService } from './prices/createPriceService';
+import { createUpdateService } from './update/createUpdateService';
 
 /** Opens the database, removes what an interrupted run left behind, and returns the services. */
 export async function openServices(adapters) {
@@ -23,6 +25,8 @@ export async function openServices(adapters) {
     datasets: createDatasetService(context),
     views: createViewService(context),
     imports: createImportService(context),
+    updates: createUpdateService(context),
+    samples: createSampleService(context),
     data: createDataService(context),
     charts: createChartService(context),
     exports: createExportService(context),
@@ -32,6 +36,7 @@ export async function openServices(adapters) {
   });
 
   await deleteIncompleteDatasets(database);
+  services.imports.deletePickedFiles();
   await services.exports.recoverInterruptedJobs();
   await services.backups.deletePartialFiles();
   return services;

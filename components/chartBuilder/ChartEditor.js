@@ -11,14 +11,13 @@ import { useTask } from '../../hooks/useTask';
 import { createChartBuilderStore } from '../../stores/chartBuilderStore';
 import { spacing } from '../../theme/tokens';
 import { truncateName } from '../../utils/names';
-import Button from '../Button';
 import Card from '../Card';
+import ChartActions from '../charts/ChartActions';
 import ChartView from '../charts/ChartView';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import DiscardGuard from '../DiscardGuard';
 import ErrorBanner from '../ErrorBanner';
-import IconButton from '../IconButton';
 import QueryView from '../QueryView';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
@@ -54,31 +53,14 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
     });
 
   const headerActions = (
-    <>
-      <IconButton
-        icon="expand-outline"
-        size={22}
-        label="Full screen"
-        disabled={!isDrawable}
-        onPress={() => navigation.navigate('FullScreenChart', { chart })}
-      />
-      <IconButton
-        icon="share-outline"
-        size={22}
-        label="Export chart"
-        disabled={!isDrawable}
-        onPress={() => navigation.navigate('ChartExport', { chart })}
-      />
-      <Button
-        label={isSaved ? 'Saved' : 'Save'}
-        variant={isSaved ? 'secondary' : 'primary'}
-        isCompact
-        isBusy={saveTask.isRunning}
-        disabled={!isDrawable || isSaved}
-        onPress={handleSave}
-        style={styles.save}
-      />
-    </>
+    <ChartActions
+      isDrawable={isDrawable}
+      isSaved={isSaved}
+      isSaving={saveTask.isRunning}
+      onFullScreen={() => navigation.navigate('FullScreenChart', { chart })}
+      onExport={() => navigation.navigate('ChartExport', { chart })}
+      onSave={handleSave}
+    />
   );
 
   return (
@@ -138,7 +120,6 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
 
 const styles = StyleSheet.create({
   content: { padding: spacing.md, gap: spacing.sm },
-  save: { marginHorizontal: spacing.xs, minWidth: 64 },
   stale: { opacity: 0.5 },
 });
 

@@ -17,15 +17,15 @@ const TABS = [
   { value: 'columns', label: 'Columns' },
   { value: 'options', label: 'Options' },
 ];
-const MAX_CONTENT_HEIGHT = 172;
-const MAX_WINDOW_FRACTION = 0.24;
+const CONTENT_HEIGHTS = { short: 100, tall: 176 };
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** The Chart Builder's settings, pinned below the chart so that it stays visible. */
 const ChartSettingsPanel = ({ store, dataset, defaultTitle, startsOpen }) => {
   const styles = useStyles();
   const { chart, selectType, updateConfig, updateChart } = useStore(store);
   const [tab, setTab] = useState(startsOpen ? 'type' : null);
-  const height = Math.min(MAX_CONTENT_HEIGHT, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+  const height = CONTENT_HEIGHTS[useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 'tall' : 'short'];
   const definition = getChartDefinition(chart.type);
   const { Settings } = getChartRenderer(chart.type);
   const fieldProps = { definition, config: chart.config, columns: dataset.columns, onChange: updateConfig };
@@ -51,7 +51,12 @@ const ChartSettingsPanel = ({ store, dataset, defaultTitle, startsOpen }) => {
           contentContainerStyle={styles.content}
         >
           {tab === 'type' && (
-            <ChartTypePicker columns={dataset.columns} selectedType={chart.type} onSelect={selectType} />
+            <ChartTypePicker
+              columns={dataset.columns}
+              selectedType={chart.type}
+              height={height}
+              onSelect={selectType}
+            />
           )}
           {tab === 'columns' && <ChartRoleFields {...fieldProps} />}
           {tab === 'columns' && Settings && (

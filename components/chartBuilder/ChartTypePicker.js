@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,23 +7,25 @@ import { CHART_DEFINITIONS } from '../../analysis/charts/registry';
 import { spacing } from '../../theme/tokens';
 import OptionCard from '../OptionCard';
 
-const CARD_WIDTH = 152;
+const CARD_WIDTH = 148;
+const MIN_CARD_HEIGHT = 76;
 
-/** Two scrolling rows of chart types. Those that `columns` cannot support come last and say why. */
-const ChartTypePicker = ({ columns, selectedType, onSelect }) => {
+/** Scrolling rows of chart types, as many as fit `height`. Those that `columns` cannot support come last and say why. */
+const ChartTypePicker = ({ columns, selectedType, height, onSelect }) => {
   const scrollRef = useRef(null);
   const choices = CHART_DEFINITIONS.map((definition) => ({
     definition,
     requirement: describeMissingColumns(definition, columns),
   })).sort((first, second) => Boolean(first.requirement) - Boolean(second.requirement));
-  const pairs = choices.flatMap((_, index) => (index % 2 === 0 ? [choices.slice(index, index + 2)] : []));
+  const rowCount = height >= 2 * MIN_CARD_HEIGHT + spacing.sm ? 2 : 1;
+  const stacks = range(0, choices.length, rowCount).map((index) => choices.slice(index, index + rowCount));
 
   function handleContentSizeChange() {
-    const pairIndex = pairs.findIndex((pair) =>
-      pair.some(({ definition }) => definition.type === selectedType),
+    const stackIndex = stacks.findIndex((stack) =>
+      stack.some(({ definition }) => definition.type === selectedType),
     );
     scrollRef.current.scrollTo({
-      x: Math.max(0, pairIndex - 0.5) * (CARD_WIDTH + spacing.sm),
+      x: Math.max(0, stackIndex - 0.5) * (CARD_WIDTH + spacing.sm),
       animated: false,
     });
   }
@@ -38,9 +41,9 @@ const ChartTypePicker = ({ columns, selectedType, onSelect }) => {
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {pairs.map((pair) => (
-        <View key={pair[0].definition.type} style={styles.pair}>
-          {pair.map(({ definition, requirement }) => (
+      {stacks.map((stack) => (
+        <View key={stack[0].definition.type} style={styles.stack}>
+          {stack.map(({ definition, requirement }) => (
             <OptionCard
               key={definition.type}
               icon={requirement ? 'remove-circle-outline' : definition.icon}
@@ -60,8 +63,8 @@ const ChartTypePicker = ({ columns, selectedType, onSelect }) => {
 const styles = StyleSheet.create({
   scroll: { marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
-  pair: { width: CARD_WIDTH, gap: spacing.sm },
-  card: { flexGrow: 0, minHeight: 76, paddingVertical: spacing.sm, justifyContent: 'center' },
+  stack: { width: CARD_WIDTH, gap: spacing.sm },
+  card: { flexGrow: 0, minHeight: MIN_CARD_HEIGHT, paddingVertical: spacing.sm },
 });
 
 export default ChartTypePicker;

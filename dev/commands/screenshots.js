@@ -8,7 +8,8 @@ import { openPreviewApp } from '../preview/openPreviewApp';
 import { launchChromium, startPreview } from '../preview/startPreview';
 
 const SCENE_DIRECTORY = path.join(__dirname, '../scenes');
-const SETTLE_DELAY_MS = 350;
+const SETTLE_DELAY_MS = 300;
+const SETTLE_TIMEOUT_MS = 1500;
 
 const { values: options } = parseArgs({
   options: {
@@ -29,6 +30,18 @@ function listScenes() {
     .filter(([name]) => !options.scene || options.scene.some((pattern) => name.includes(pattern)));
 }
 
+// Resolves once the page has not changed for `delayMs`, or after `timeoutMs` if it keeps changing.
+function waitUntilSettled([delayMs, timeoutMs]) {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, delayMs);
+    setTimeout(resolve, timeoutMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, delayMs);
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
+}
+
 // Each state is captured in every theme and size without being reached again.
 async function captureState(page, stateName) {
   const initialSize = page.viewportSize();
@@ -37,7 +50,7 @@ async function captureState(page, stateName) {
     await page.setViewportSize({ width, height });
     for (const colorScheme of options.theme) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.evaluate(waitUntilSettled, [SETTLE_DELAY_MS, SETTLE_TIMEOUT_MS]);
       await page.screenshot({ path: path.join(options.output, `${stateName}-${size}-${colorScheme}.png`) });
     }
   }
