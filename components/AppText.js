@@ -1,8 +1,8 @@
 import { Text } from 'react-native';
 
 import { useTheme } from '../theme';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 
-const MAX_FONT_SCALE = 1.6;
 const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
 
 /** `variant` is a key of `theme.typography` and `color` a key of `theme.colors`. */

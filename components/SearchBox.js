@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -13,6 +14,7 @@ const SearchBox = ({ label, value, onChangeText }) => {
       <TextInput
         role="searchbox"
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
         value={value}

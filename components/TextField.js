@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 import Field from './Field';
 
 /** `trailing` is an element inside the box, such as an `IconButton`. Other props go to `TextInput`. */
@@ -19,6 +20,7 @@ const TextField = ({ label, hint, error, isInvalid, trailing, onBlur, ...inputPr
     <Field label={label} hint={hint} error={error} isInvalid={isInvalid} isFocused={isFocused}>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

@@ -1,6 +1,7 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
 export const radii = { input: 8, card: 12, dialog: 16, sheet: 20 };
 export const MIN_TARGET_SIZE = 44;
+export const MAX_FONT_SCALE = 1.6;
 export const MAX_CONTENT_WIDTH = 720;
 export const BRAND_GRADIENT = ['#6366F1', '#8B5CF6', '#A855F7'];
 

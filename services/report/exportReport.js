@@ -1,5 +1,5 @@
-import { describeValue } from '../../analysis/describeValue';
-import { formatDay, getLocalToday } from '../../utils/formatDate';
+import { alignDecimals, formatValue, getValueFormat } from '../../analysis/charts/valueFormat';
+import { formatDate, formatDay, getLocalToday } from '../../utils/formatDate';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { getExcludedRowIndex } from '../createViewService';
@@ -14,7 +14,14 @@ const createHeading = (text, level = 2) => ({ type: 'heading', text, level });
 const createCaption = (text) => ({ type: 'paragraph', text, isCaption: true });
 
 function describeStatistic(statistic) {
-  return ({ column, statistics }) => describeValue(statistics[statistic], column, 'rounded');
+  return ({ column, statistics }) => {
+    if (column.type === 'date') return formatDate(statistics[statistic]);
+    const { min, median, max, sum } = statistics;
+    return formatValue(
+      statistics[statistic],
+      alignDecimals(getValueFormat(column), [min, median, max, sum], 'rounded'),
+    );
+  };
 }
 
 function describeCommonestValue({ bars: [bar], filledCount, distinctCount }) {
