@@ -8,12 +8,12 @@ import { useTask } from '../hooks/useTask';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import DiscardGuard from '../components/DiscardGuard';
-import ErrorBanner from '../components/ErrorBanner';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import Section from '../components/Section';
 import SelectField from '../components/SelectField';
 import SwitchRow from '../components/SwitchRow';
+import FormFooter from '../components/lottery/FormFooter';
 import GameFields from '../components/lottery/GameFields';
 
 const NO_DATE_OPTION = { value: null, label: 'None' };
@@ -46,15 +46,12 @@ const LotterySettingsScreen = ({ navigation, route }) => {
   const hasBonus = form.bonusMode !== 'none';
 
   const footer = (
-    <>
-      <ErrorBanner error={task.error} />
-      <Button
-        label="Apply"
-        disabled={!changedConfig}
-        isBusy={task.isRunning}
-        onPress={() => finishWith(() => lottery.saveConfig(dataset.id, changedConfig))}
-      />
-    </>
+    <FormFooter
+      label="Apply"
+      isValid={changedConfig !== null}
+      task={task}
+      onPress={() => finishWith(() => lottery.saveConfig(dataset.id, changedConfig))}
+    />
   );
 
   return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { parseSimulationForm, toSimulationForm } from '../analysis/lottery/forms';
-import Button from '../components/Button';
 import Card from '../components/Card';
-import ErrorBanner from '../components/ErrorBanner';
 import IconButton from '../components/IconButton';
 import CopySeedButton from '../components/lottery/CopySeedButton';
+import FormFooter from '../components/lottery/FormFooter';
 import GameFields from '../components/lottery/GameFields';
 import RunHistorySheet from '../components/lottery/RunHistorySheet';
 import Screen from '../components/Screen';
@@ -52,16 +51,13 @@ const LotterySimulatorScreen = ({ navigation }) => {
     </>
   );
   const footer = (
-    <>
-      <ErrorBanner error={task.error} />
-      <Button
-        label="Run"
-        icon="play"
-        disabled={!simulation}
-        isBusy={task.isRunning}
-        onPress={() => startRun(simulation)}
-      />
-    </>
+    <FormFooter
+      label="Run"
+      icon="play"
+      isValid={simulation !== null}
+      task={task}
+      onPress={() => startRun(simulation)}
+    />
   );
 
   return (

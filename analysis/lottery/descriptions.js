@@ -2,9 +2,11 @@ import { formatDay } from '../../utils/formatDate';
 import { formatCount, formatInteger, formatNumber } from '../../utils/formatNumber';
 
 export const NO_PREDICTION_NOTICE = 'Past draws do not predict future ones.';
+const MIN_SHOWN_COUNT = 0.001;
 
-/** Gives "80.7" for an expected count, and "0.0016" for a small one. */
+/** Gives "80.7" for an expected count, and "0.016" or "under 0.001" for a small one. */
 export function formatExpectedCount(count) {
+  if (count < MIN_SHOWN_COUNT) return `under ${MIN_SHOWN_COUNT}`;
   return formatNumber(Number(count >= 1 ? count.toFixed(1) : count.toPrecision(2)));
 }
 
