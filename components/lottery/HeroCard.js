@@ -10,7 +10,7 @@ import AppText from '../AppText';
 import BallRow from './BallRow';
 
 const TEXT_COLOR = lightTheme.colors.onPrimary;
-// White has a contrast of 4.0 on the gradient's lightest stop, and of 5.2 over this scrim.
+// White has a contrast of 4.0 on the gradient's lightest stop, and of 5.1 over this scrim.
 const SCRIM_COLOR = 'rgba(30, 18, 69, 0.18)';
 
 /** The screen's one gradient card: a `draw` under `title`, with the pools and the jackpot odds. */
