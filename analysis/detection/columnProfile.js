@@ -8,9 +8,7 @@ export const MIN_MATCH_RATIO = 0.9;
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 // With more text cells than this, no dataset has enough rows to reach `MIN_MATCH_RATIO`.
 const MAX_TEXT_COUNT = Math.ceil(MAX_ROW_COUNT * (1 - MIN_MATCH_RATIO));
-// A quick test that most text fails: a number or a date has a digit, after at most a few words.
-const VALUE_PATTERN =
-  /^(?:[^\d０-９]{0,8}|(?:mon|tue|wed|thu|fri|sat|sun|jan|feb|sep|oct|nov|dec)\D{0,20})[\d０-９]/i;
+const DIGIT_PATTERN = /[\d０-９]/;
 const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
 
 /**
@@ -127,7 +125,7 @@ export function addCell(profile, cell) {
   const isCoordinate =
     profile.coordinateType !== null && parseCoordinate(text, profile.coordinateType) !== null;
   if (isCoordinate) profile.coordinateCount += 1;
-  const isValue = VALUE_PATTERN.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
+  const isValue = DIGIT_PATTERN.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
   if (!isValue && !isCoordinate) profile.textCount += 1;
 }
 

@@ -1,7 +1,6 @@
+import { formatReading } from '../../analysis/detection/describeQuestion';
 import { createValueParser, isEmptyCell } from '../../analysis/values';
 import { COLUMN_TYPES } from '../../data/columnTypes';
-import { formatDate } from '../../utils/formatDate';
-import { formatNumber } from '../../utils/formatNumber';
 import Banner from '../Banner';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
@@ -21,8 +20,8 @@ function describeReading(column, cells) {
       message: `“${excerpt}” is not a ${typeName}. It keeps its text, and charts leave it out.`,
     };
   }
-  const formatValue = column.type === 'date' ? formatDate : formatNumber;
-  return { message: `“${filledCells[0].trim()}” is read as ${formatValue(parseValue(filledCells[0]))}.` };
+  const [cell] = filledCells;
+  return { message: `“${cell.trim()}” is read as ${formatReading(parseValue(cell), column.type)}.` };
 }
 
 /** Overrides the type and format of one column of the preview, whose `cells` show the effect. */

@@ -21,8 +21,8 @@ function toSheetOption({ name, visibility, isEmpty }) {
 
 function describeRows({ rows, rowCount }) {
   if (rows.length === 0) return 'There are no rows below the header.';
-  const shownRows = rowCount === rows.length ? '' : `The first ${formatCount(rows.length, 'row')}. `;
-  return `${shownRows}Tap a column to change its type.${rowCount === null ? ' Types are checked on every row as the file imports.' : ''}`;
+  if (rowCount === rows.length) return 'Tap a column to change its type.';
+  return `The first ${formatCount(rows.length, 'row')}. Tap a column to change its type; otherwise all rows decide it.`;
 }
 
 /** The start of the file as it would be imported, with the controls that change how it is read. */

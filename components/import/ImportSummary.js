@@ -7,7 +7,6 @@ import { formatCount } from '../../utils/formatNumber';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import IconBadge from '../IconBadge';
 import SwitchRow from '../SwitchRow';
 
 function describeFormat({ sourceType, delimiter, encoding }) {
@@ -18,16 +17,17 @@ function describeFormat({ sourceType, delimiter, encoding }) {
     .join(' · ');
 }
 
-function describeSize({ columns, rowCount }) {
-  const columnText = formatCount(columns.length, 'column');
-  return rowCount === null ? columnText : `${formatCount(rowCount, 'row')}, ${columnText}`;
+function describeSize({ columns, rowCount, estimatedRowCount }) {
+  const roundedEstimate = Number(estimatedRowCount.toPrecision(2));
+  const rowText =
+    rowCount === null ? `About ${formatCount(roundedEstimate, 'row')}` : formatCount(rowCount, 'row');
+  return `${rowText}, ${formatCount(columns.length, 'column')}`;
 }
 
 /** Says what was detected in the file, with the header switch and the way to the other options. */
 const ImportSummary = ({ preview, hasHeader, onChangeHasHeader, onOpenOptions }) => (
   <Card style={styles.card}>
     <View style={styles.overview}>
-      <IconBadge icon={SOURCE_TYPES[preview.sourceType].icon} size={40} />
       <View style={styles.texts}>
         <AppText variant="labelStrong">{describeSize(preview)}</AppText>
         <AppText variant="caption" color="secondaryText">

@@ -49,6 +49,10 @@ function convertRows(sheet, isDate1904) {
 /** Reads a whole workbook with SheetJS, synchronously. */
 export function openWithSheetJs(reader, sourceType) {
   const { SheetNames, Sheets, Workbook } = readWorkbook(reader.readBytes(0, reader.size));
+  // SheetJS leaves out a worksheet that it fails to parse.
+  if (sourceType === 'xlsx' && SheetNames.some((name) => !Sheets[name])) {
+    throw new AppError('DAMAGED_FILE', 'XLSX.read returned no cells for a sheet');
+  }
   const sheets = SheetNames.map((name, index) => ({
     name: removeNulCharacters(name),
     visibility: VISIBILITIES[Workbook?.Sheets?.[index]?.Hidden] ?? 'visible',

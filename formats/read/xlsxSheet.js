@@ -93,12 +93,17 @@ function createSheetHandlers(workbook, rows, stringReferences) {
   return { onOpenTag, onText, onCloseTag };
 }
 
+/** Drops the empty cells at the end of `row`, and returns whether it has any content. */
+function trimRow({ cells }) {
+  while (cells[cells.length - 1] === null) cells.pop();
+  return cells.some(isFilledCell);
+}
+
 /** Yields `{ rows, progress }` for each slice of the worksheet at `path`. A batch may be empty. */
 export function* readXlsxSheet(archive, workbook, path) {
   const { strings, readSlice } = workbook.sharedStrings;
   const rows = [];
   const stringReferences = [];
-  const takeRows = () => rows.splice(0).filter(({ cells }) => cells.some(isFilledCell));
 
   for (const progress of parseXmlPart(archive, path, createSheetHandlers(workbook, rows, stringReferences))) {
     for (const { cells, columnIndex, stringIndex } of stringReferences.splice(0)) {
@@ -108,6 +113,6 @@ export function* readXlsxSheet(archive, workbook, path) {
       }
       cells[columnIndex] = strings[stringIndex] || null;
     }
-    yield { rows: takeRows(), progress };
+    yield { rows: rows.splice(0).filter(trimRow), progress };
   }
 }

@@ -21,6 +21,7 @@ function createPreview(plan) {
     ...layout,
     encoding: sample.encoding,
     rowCount: sample.isComplete ? layout.rowCount : null,
+    estimatedRowCount: sample.estimatedRowCount,
     rows: dataRows.slice(0, PREVIEW_ROW_COUNT).map(({ cells }) => formatCells(cells)),
     startRowIndex: plan.startRowIndex,
     startRowChoices: sample.rows.slice(0, START_ROW_CHOICE_COUNT).map(formatRow),
