@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -97,4 +97,5 @@ const styles = StyleSheet.create({
   locked: { opacity: 0.5, pointerEvents: 'none' },
 });
 
-export default ImportPreview;
+// Each step of the progress bar renders the parent, and a wide table is slow to render.
+export default memo(ImportPreview);

@@ -1,15 +1,11 @@
 // Imports a file through the app's services, with the preview's defaults, and prints the dataset as JSON.
 // Usage: npm run --silent inspect-file -- FILE [--sheet NAME] [--no-header]
-import fs from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { describeQuestion } from '../../analysis/detection/describeQuestion';
 import { isEmptyCell } from '../../analysis/values';
-import { openServices } from '../../services/openServices';
 import { formatIsoDate } from '../../utils/formatDate';
-import { getUserMessage } from '../../utils/messages';
-import { createNodeAdapters } from '../standIns/createNodeAdapters';
+import { importLocalFile, reportFailure, resolveArgumentPath } from './fileCommands';
 
 const PREVIEW_ROW_COUNT = 20;
 
@@ -36,12 +32,7 @@ function formatQuestion(question) {
 }
 
 async function inspectFile(filePath, options) {
-  const adapters = createNodeAdapters();
-  const services = await openServices(adapters);
-  const file = { uri: adapters.fileSystem.getCacheUri('input'), name: path.basename(filePath) };
-  adapters.fileSystem.writeFile(file.uri, new Uint8Array(fs.readFileSync(filePath)));
-
-  const { datasetId, questions, notices } = await services.imports.importFile(file, options);
+  const { services, datasetId, questions, notices } = await importLocalFile(filePath, options);
   const dataset = await services.datasets.getDataset(datasetId);
   const rowIndexes = await services.views.loadRowIndexes(dataset, {});
   const previewRows = await services.views.loadRows(dataset, rowIndexes.slice(0, PREVIEW_ROW_COUNT));
@@ -60,12 +51,9 @@ async function runCommand() {
     options: { sheet: { type: 'string' }, 'no-header': { type: 'boolean' } },
   });
   if (positionals.length !== 1) throw new Error('usage: inspect-file FILE [--sheet NAME] [--no-header]');
-  const filePath = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
+  const filePath = resolveArgumentPath(positionals[0]);
   const result = await inspectFile(filePath, { sheetName: values.sheet, hasHeader: !values['no-header'] });
   console.log(JSON.stringify(result, null, 2));
 }
 
-runCommand().catch((error) => {
-  console.error(error.name === 'AppError' ? getUserMessage(error) : error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportFailure);

@@ -79,6 +79,8 @@ test.each([
   ['white space between tags', '<row r="1">\n <c r="A1">\n <v>2</v>\n </c>\n</row>', [2]],
   ['rich inline text', '<row><c t="inlineStr"><is><r><t>a </t></r><r><t>b</t></r></is></c></row>', ['a b']],
   ['a phonetic guide', '<row><c t="s"><v>0</v></c></row>', ['東京']],
+  ['attributes in another order', `<row><c t="s" s='0' r="B1"><v>0</v></c></row>`, [null, '東京']],
+  ['CDATA', '<row><c t="inlineStr"><is><t><![CDATA[a < b]]></t></is></c></row>', ['a < b']],
   ['escapes', '<row><c t="inlineStr"><is><t>a_x0009_b&#233;</t></is></c></row>', ['a\tbé']],
   [
     'a formula without a cached value',

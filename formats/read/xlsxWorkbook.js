@@ -1,15 +1,8 @@
-import { yieldToEventLoop } from '../../utils/cancellation';
 import { BUILT_IN_FORMATS } from './numberFormats';
-import { createStringCollector, decodeXmlText, getLocalName, parseXmlPart } from './xmlParts';
+import { decodeXmlText, parseStringContent, readListSlices, visitElements } from './xmlParts';
 import { createDamageError } from './zipArchive';
 
-/** Calls `handleElement(localName, getAttributes)` for each element of a part. */
-async function visitElements(archive, path, signal, handleElement) {
-  const onOpenTag = (name, getAttributes) => handleElement(getLocalName(name), getAttributes);
-  for (const progress of parseXmlPart(archive, path, { onOpenTag })) {
-    if (progress < 1) await yieldToEventLoop(signal);
-  }
-}
+const SHARED_STRING_PATTERN = /<si\s*(?:\/>|>([^]*?)<\/si>)/g;
 
 /** Returns `{ id, type, path }` for each relationship of the part at `partPath`, or of the package at ''. */
 async function listRelationships(archive, partPath, signal) {
@@ -51,19 +44,14 @@ async function readStyleFormats(archive, path, signal) {
  */
 function openSharedStrings(archive, path) {
   const strings = [];
-  const collector = createStringCollector();
-  function onCloseTag(tagName) {
-    const name = getLocalName(tagName);
-    if (name === 'si') strings.push(collector.takeString());
-    else collector.closeTag(name);
-  }
-  const onOpenTag = (name) => collector.openTag(getLocalName(name));
-  const slices = path && parseXmlPart(archive, path, { onOpenTag, onCloseTag, onText: collector.addText });
+  const slices = path && readListSlices(archive, path, 'sst', 'si');
 
   function readSlice() {
-    const previousCount = strings.length;
-    if ((!slices || slices.next().done) && strings.length === previousCount) {
-      throw createDamageError(`a cell refers past the ${strings.length} shared strings`);
+    const xml = slices?.next().value?.xml;
+    if (xml === undefined) throw createDamageError(`a cell refers past the ${strings.length} shared strings`);
+    SHARED_STRING_PATTERN.lastIndex = 0;
+    for (let match = SHARED_STRING_PATTERN.exec(xml); match; match = SHARED_STRING_PATTERN.exec(xml)) {
+      strings.push(parseStringContent(match[1] ?? ''));
     }
   }
   return { strings, readSlice };

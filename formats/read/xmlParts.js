@@ -1,15 +1,17 @@
+import { AppError } from '../../utils/AppError';
+import { yieldToEventLoop } from '../../utils/cancellation';
 import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
 import { createTextDecoder } from './textSlices';
 import { removeNulCharacters } from './workbookCells';
 import { createDamageError } from './zipArchive';
 
+// Markup takes several times the length of the cells in a row.
+const MAX_ELEMENT_LENGTH = 4 * MAX_RECORD_LENGTH;
 const ESCAPE_PATTERN = /_x([\da-f]{4})_/gi;
-
-/** Some writers put a namespace prefix on every element. */
-export function getLocalName(name) {
-  const colonIndex = name.indexOf(':');
-  return colonIndex === -1 ? name : name.slice(colonIndex + 1);
-}
+const PREFIX_PATTERN = /<(\/?)[\w.-]+:/g;
+const CDATA_PATTERN = /<!\[CDATA\[([^]*?)\]\]>/g;
+const PLAIN_STRING_PATTERN = /^(?:<is>)?<t(?: [^>]*)?>([^<]*)<\/t>(?:<\/is>)?$/;
+const RUN_PATTERN = /<rPh[\s>][^]*?<\/rPh>|<t(?:\s[^>]*)?>([^<]*)<\/t>/g;
 
 /** Decodes entities, which saxen would truncate to 16 bits, and the `_x000D_` escapes of OOXML. */
 export function decodeXmlText(rawText) {
@@ -22,54 +24,74 @@ export function decodeXmlText(rawText) {
   return text.includes('\r') ? text.replace(/\r\n/g, '\n') : text;
 }
 
-/**
- * Parses the XML part at `path`, calling `onOpenTag(name, getAttributes)`, `onCloseTag(name)` and
- * `onText(rawText)`, and yields the progress after each slice.
- */
-export function* parseXmlPart(archive, path, { onOpenTag, onCloseTag, onText }) {
-  const parser = new (require('saxen').Parser)();
-  parser.on('openTag', onOpenTag);
-  if (onCloseTag) parser.on('closeTag', onCloseTag);
-  if (onText) parser.on('text', onText).on('cdata', (text) => onText(text.replace(/&/g, '&amp;')));
-  parser.on('error', (error) => {
-    throw createDamageError(`${path} is not well-formed: ${error.message}`, error);
-  });
+/** Returns the text of a plain or rich string (`<si>` or `<is>`), without its phonetic guide. */
+export function parseStringContent(xml) {
+  const plainText = PLAIN_STRING_PATTERN.exec(xml)?.[1];
+  return decodeXmlText(plainText ?? Array.from(xml.matchAll(RUN_PATTERN), (run) => run[1] ?? '').join(''));
+}
 
+function checkElementLength(xml, path) {
+  if (xml.length > MAX_ELEMENT_LENGTH) {
+    throw new AppError('RECORD_TOO_LARGE', `an element of ${path} exceeds ${MAX_ELEMENT_LENGTH} characters`);
+  }
+}
+
+/** Yields `{ xml, progress }` for the part at `path`, never cut inside a tag. */
+function* readXmlSlices(archive, path) {
   const decoder = createTextDecoder('utf-8');
   let remainder = '';
   for (const { bytes, progress } of archive.readEntry(path)) {
-    // saxen misreads a tag that is cut inside an attribute holding ">", so it receives whole tags.
-    const text = remainder + decoder.decode(bytes, { stream: true });
-    const endIndex = Math.max(0, text.lastIndexOf('<'));
-    parser.write(text.slice(0, endIndex));
-    remainder = text.slice(endIndex);
-    if (remainder.length > MAX_RECORD_LENGTH) throw createDamageError(`${path} has an oversized text node`);
-    yield progress;
+    const xml = remainder + decoder.decode(bytes, { stream: true });
+    const endIndex = progress === 1 ? xml.length : Math.max(0, xml.lastIndexOf('<'));
+    remainder = xml.slice(endIndex);
+    checkElementLength(remainder, path);
+    yield { xml: xml.slice(0, endIndex), progress };
   }
-  parser.write(remainder).end();
 }
 
-/** Collects the runs of a rich or plain string (`<si>` or `<is>`), without its phonetic guide. */
-export function createStringCollector() {
-  let text = '';
-  let isInText = false;
-  let isInPhoneticRun = false;
-  return {
-    openTag(name) {
-      if (name === 'rPh') isInPhoneticRun = true;
-      isInText = name === 't' && !isInPhoneticRun;
-    },
-    closeTag(name) {
-      if (name === 'rPh') isInPhoneticRun = false;
-      isInText = false;
-    },
-    addText(rawText) {
-      if (isInText) text += rawText;
-    },
-    takeString() {
-      const string = decodeXmlText(text);
-      text = '';
-      return string;
-    },
-  };
+const escapeCdata = (_, text) => require('entities').escapeText(text);
+
+/**
+ * Yields `{ xml, progress }` with whole `itemName` elements of the list `listName`, free of namespace
+ * prefixes and CDATA. Rows and strings are so regular that one pattern reads them, which in Hermes is
+ * much faster than a SAX parser.
+ */
+export function* readListSlices(archive, path, listName, itemName) {
+  let hasPrefixes = false;
+  let remainder = '';
+  for (const slice of readXmlSlices(archive, path)) {
+    let xml = remainder + slice.xml;
+    if (xml.includes('<![CDATA[')) xml = xml.replace(CDATA_PATTERN, escapeCdata);
+    hasPrefixes ||= xml.includes(`:${itemName}`);
+    if (hasPrefixes) xml = xml.replace(PREFIX_PATTERN, '<$1');
+
+    // What follows the list, such as the hyperlinks of a sheet, may be large and is not needed.
+    const listEndIndex = Math.max(xml.indexOf(`</${listName}>`), xml.indexOf(`<${listName}/>`));
+    if (listEndIndex !== -1) {
+      yield { xml: xml.slice(0, listEndIndex), progress: 1 };
+      return;
+    }
+    const endIndex = Math.max(0, xml.lastIndexOf(`<${itemName}`));
+    remainder = xml.slice(endIndex);
+    checkElementLength(remainder, path);
+    yield { xml: xml.slice(0, endIndex), progress: slice.progress };
+  }
+  if (remainder.startsWith(`<${itemName}`)) throw createDamageError(`${path} does not close ${listName}`);
+}
+
+/** Calls `handleElement(localName, getAttributes)` for each element of the part at `path`. */
+export async function visitElements(archive, path, signal, handleElement) {
+  const parser = new (require('saxen').Parser)();
+  parser.on('openTag', (name, getAttributes) =>
+    handleElement(name.slice(name.indexOf(':') + 1), getAttributes),
+  );
+  parser.on('error', (error) => {
+    throw createDamageError(`${path} is not well-formed: ${error.message}`, error);
+  });
+  // saxen misreads a tag that is cut inside an attribute holding ">", so it receives whole tags.
+  for (const { xml, progress } of readXmlSlices(archive, path)) {
+    parser.write(xml);
+    if (progress < 1) await yieldToEventLoop(signal);
+  }
+  parser.end();
 }

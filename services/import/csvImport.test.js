@@ -80,6 +80,10 @@ describe('delimiters', () => {
     expect((await importTable(content)).values).toEqual([expected]);
   });
 
+  test('a long quoted cell does not decide the delimiter', async () => {
+    expect((await importTable(`a,b\n1,"${'x\n;y'.repeat(100)}"\n`)).names).toEqual(['a', 'b']);
+  });
+
   test('semicolons inside the cells of a comma-separated file stay there', async () => {
     expect((await importTable('name,tags\nA,x;y;z\nB,u;v;w')).rows[0]).toEqual(['A', 'x;y;z']);
   });

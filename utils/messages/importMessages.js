@@ -30,7 +30,7 @@ export const importMessages = {
   PASSWORD_PROTECTED: () =>
     'This file is protected by a password. Save a copy without the password, then import that.',
   RECORD_TOO_LARGE: ({ lineNumber, hasOpenQuote }) =>
-    `Line ${formatInteger(lineNumber)} ${hasOpenQuote ? 'opens a quote that is not closed within' : 'is longer than'} ` +
+    `${lineNumber ? `Line ${formatInteger(lineNumber)}` : 'A row'} ${hasOpenQuote ? 'opens a quote that is not closed within' : 'is longer than'} ` +
     `${formatByteCount(MAX_RECORD_LENGTH)}, the most Plotsheet can import for one row.`,
   SHEET_NOT_FOUND: ({ sheetName }) => `This workbook has no sheet named “${sheetName}”.`,
   TOO_MANY_COLUMNS: () => `This file has ${describeLimit(`${formatInteger(MAX_COLUMN_COUNT)} columns`)}`,
