@@ -29,6 +29,7 @@ const ChartActions = ({ isDrawable, isSaved, isSaving, onFullScreen, onExport, o
       isCompact
       isBusy={isSaving}
       disabled={!isDrawable || isSaved}
+      isDimmed={!isDrawable}
       onPress={onSave}
       style={styles.save}
     />

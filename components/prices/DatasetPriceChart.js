@@ -84,7 +84,7 @@ const DatasetPriceChart = ({ dataset, chart: initialChart }) => {
     >
       <ChipRow>
         <ColumnChip
-          label="Price"
+          label="Column"
           type="number"
           columns={dataset.columns}
           columnId={config.yColumnIds[0]}

@@ -50,7 +50,7 @@ const LiveChart = ({ model, mode, width, height, pageIndex, onChangeConfig }) =>
         rangeChips={<RangeChips model={model} onChangeConfig={onChangeConfig} />}
         optionChips={
           onChangeConfig && (
-            <PriceOptionChips model={model} isWrapped={!isFullScreen} onChangeConfig={onChangeConfig} />
+            <PriceOptionChips model={model} isFullScreen={isFullScreen} onChangeConfig={onChangeConfig} />
           )
         }
       />

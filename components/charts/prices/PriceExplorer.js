@@ -95,11 +95,13 @@ const PriceExplorer = ({ model, isFullScreen, width, height, rangeChips, optionC
       <View onLayout={handleLayout} style={styles.plotArea}>
         <View style={StyleSheet.absoluteFill}>{plot}</View>
       </View>
-      <ScrollView style={[styles.panel, isLandscape && styles.sidePanel]}>
+      <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
         {isLandscape && readout}
-        {controls}
-        <ZoomControls zoom={zoom} />
-      </ScrollView>
+        <ScrollView>
+          {controls}
+          <ZoomControls zoom={zoom} />
+        </ScrollView>
+      </View>
     </View>
   );
 };
@@ -107,7 +109,7 @@ const PriceExplorer = ({ model, isFullScreen, width, height, rangeChips, optionC
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
   plotArea: { flex: 1, minHeight: 150, overflow: 'hidden' },
-  panel: { flexGrow: 0 },
+  bottomPanel: { flexShrink: 1 },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   options: { marginTop: spacing.sm },
 });

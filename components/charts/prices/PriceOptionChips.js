@@ -28,12 +28,12 @@ const AssetChip = ({ model: { asset, assets }, onChangeConfig }) => {
 };
 
 /** Toggles the candles, the log scale and the moving averages of a live chart, and chooses its asset. */
-const PriceOptionChips = ({ model, isWrapped, onChangeConfig }) => {
+const PriceOptionChips = ({ model, isFullScreen, onChangeConfig }) => {
   const theme = useTheme();
   const isLogRequested = model.isLogScale || model.isLogRefused;
   return (
     <>
-      <ChipRow isWrapped={isWrapped}>
+      <ChipRow isWrapped={!isFullScreen}>
         {model.assets.length > 1 && <AssetChip model={model} onChangeConfig={onChangeConfig} />}
         {model.canShowCandles && (
           <Chip
@@ -57,7 +57,8 @@ const PriceOptionChips = ({ model, isWrapped, onChangeConfig }) => {
           />
         ))}
       </ChipRow>
-      {model.isLogRefused && (
+      {/* A card has its notices below the statistics, out of sight of these chips. */}
+      {model.isLogRefused && !isFullScreen && (
         <AppText variant="caption" color="warningText">
           {LOG_SCALE_NOTICE}
         </AppText>
