@@ -1,7 +1,7 @@
 import { throwIfAborted, yieldToEventLoop } from './cancellation';
 
 // The interface can wait 50 ms, and the step in progress needs part of that.
-const MAX_WORK_DURATION_MS = 20;
+const MAX_WORK_DURATION_MS = 15;
 
 let lastYieldTimeMs = 0;
 

@@ -2,16 +2,10 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { EXPORT_FORMATS } from '../../data/exportFormats';
 import { useServices } from '../../hooks/contexts';
-import { useExportJob } from '../../hooks/useExportJob';
 import { useQuery } from '../../hooks/useQuery';
 import { parseRowRange } from '../../services/export/parseRowRange';
-import Screen from '../Screen';
-import ScrollContent from '../ScrollContent';
-import ExportFooter from './ExportFooter';
+import ExportForm from './ExportForm';
 import { describeFormulaCells, describeParts } from './exportNotices';
-import FileNameField from './FileNameField';
-import FormatPicker from './FormatPicker';
-import RecentExportsButton from './RecentExportsButton';
 import TableExportPreview from './TableExportPreview';
 import TableSelectionFields from './TableSelectionFields';
 
@@ -37,9 +31,8 @@ function describeInspection(format, { partCount, formulaCellCount }) {
 /** Convert/Export once `table`, the whole of `source`, has loaded. */
 const TableExportForm = ({ source, table }) => {
   const { exports } = useServices();
-  const exportJob = useExportJob();
   const [form, setForm] = useState(() => createInitialForm(table));
-  const { format, name, columnIds, firstText, lastText } = form;
+  const { format, columnIds, firstText, lastText } = form;
 
   const { selection, firstError, lastError } = useMemo(() => {
     const { rowRange, ...errors } = parseRowRange(firstText, lastText, table.rowCount);
@@ -55,54 +48,33 @@ const TableExportForm = ({ source, table }) => {
     ),
   );
   const findings = inspection.isLoading ? null : inspection.data;
-
-  function handleChange(fields) {
-    setForm({ ...form, ...fields });
-    exportJob.clearOutcome();
-  }
+  const handleChange = (fields) => setForm({ ...form, ...fields });
 
   return (
-    <Screen
+    <ExportForm
       title="Export"
       subtitle={table.name}
-      actions={<RecentExportsButton disabled={exportJob.isRunning} />}
-      footer={
-        <ExportFooter
-          exportJob={exportJob}
-          label={`Export ${EXPORT_FORMATS[format].label}`}
-          notice={
-            selection
-              ? findings && describeInspection(format, findings)
-              : 'Correct the columns or rows under Contents.'
-          }
-          refusal={inspection.error}
-          disabled={!selection}
-          onExport={() => exportJob.startExport({ ...selection, kind: 'table', format, name })}
-        />
+      formats={FORMATS}
+      form={form}
+      request={selection && { ...selection, kind: 'table' }}
+      partCount={findings?.partCount}
+      notice={
+        selection
+          ? findings && describeInspection(format, findings)
+          : 'Correct the columns or rows under Contents.'
       }
+      refusal={inspection.error}
+      onChange={handleChange}
     >
-      <ScrollContent>
-        <FormatPicker
-          formats={FORMATS}
-          value={format}
-          onChange={(chosenFormat) => handleChange({ format: chosenFormat })}
-        />
-        <FileNameField
-          value={name}
-          extension={findings?.partCount > 1 ? 'zip' : format}
-          onChange={(text) => handleChange({ name: text })}
-        />
-        <TableSelectionFields
-          table={table}
-          form={form}
-          firstError={firstError}
-          lastError={lastError}
-          onChange={handleChange}
-        />
-        <TableExportPreview selection={selection ?? source} />
-      </ScrollContent>
-      {exportJob.captureStage}
-    </Screen>
+      <TableSelectionFields
+        table={table}
+        form={form}
+        firstError={firstError}
+        lastError={lastError}
+        onChange={handleChange}
+      />
+      <TableExportPreview selection={selection ?? source} />
+    </ExportForm>
   );
 };
 

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { yieldIfDue } from '../../utils/yieldIfDue';
 
-// Without a JIT, deflating a chunk of this length takes about 10 ms.
+// Small enough to deflate, without a JIT, well within the time that the interface can wait.
 const CHUNK_LENGTH = 24 * 1024;
 
 /** Passes `bytes` to `writeBytes` in chunks, yielding between them. */

@@ -55,6 +55,7 @@ export function exportWorkbook({ database, services }, { datasetId, format }, { 
           hasHeader: dataset.hasHeader,
           rowIndex: tableRowIndex,
           columnIndex: tableColumnIndex,
+          isFromWorkbook: ['xlsx', 'xls'].includes(dataset.sourceType),
         });
       },
     });

@@ -2,6 +2,7 @@ import * as XLSX from 'xlsx';
 
 import { listSheetValues, readWorkbook, runExport } from '../../tests/support/exportedFiles';
 import { importContent, openTestServices } from '../../tests/support/testServices';
+import { createWorkbook } from '../../tests/support/workbooks';
 import { getWorkbookFormat } from './exportWorkbook';
 
 const DATE_CELL = { t: 'n', v: 45_474, z: 'yyyy-mm-dd' };
@@ -93,4 +94,23 @@ test('a CSV without a header is saved as one XLSX sheet without a header', async
       [3, 4],
     ],
   ]);
+});
+
+test('the times, booleans and errors of the edited sheet keep their types', async () => {
+  const context = await openTestServices();
+  const cells = [
+    { t: 'n', v: 0.25, z: 'hh:mm:ss' },
+    { t: 'n', v: 1.5, z: '[hh]:mm:ss' },
+    { t: 'b', v: true },
+    ERROR_CELL,
+  ];
+  const dataset = await importContent(
+    context,
+    'shifts.xlsx',
+    createWorkbook({ Shifts: [['start', 'length', 'paid', 'rate'], cells] }),
+  );
+
+  const { workbook } = await saveWorkbook(context, dataset);
+
+  expect(workbook.Sheets.Shifts['!data'][1]).toMatchObject(cells);
 });

@@ -2,12 +2,14 @@ import { createValueParser } from '../../../analysis/values';
 import { parseDateWithInstant } from '../../../analysis/values/dates';
 import { DAY_MS } from '../../../utils/formatDate';
 import { convertEpochMsToSerial } from '../../dateSerial';
+import { ERROR_CODES } from './sheetLayout';
 
 // Spreadsheets disagree on serials before 1 March 1900, and have none before that year.
 const MIN_DATE_MS = Date.UTC(1900, 2, 1);
 // The General format shows larger integers with an exponent.
 const MIN_LONG_INTEGER = 1e11;
 const MAX_LONG_INTEGER = 1e15;
+const TIME_PATTERN = /^(\d{2,}):([0-5]\d):([0-5]\d(\.\d{3})?)$/;
 
 function getDateFormat(epochMs) {
   if (epochMs % DAY_MS === 0) return 'yyyy-mm-dd';
@@ -62,11 +64,28 @@ function createCellConverter(column) {
   return column.type === 'date' ? createDateConverter(column) : createNumberConverter(column);
 }
 
+// The import stores the booleans, errors and times of a workbook as this text.
+function restoreTypedCell(text) {
+  if (text === 'TRUE' || text === 'FALSE') return text === 'TRUE';
+  if (ERROR_CODES.has(text)) return { error: text };
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return text;
+  const [, hours, minutes, seconds, fraction] = match;
+  return {
+    value: ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) / (DAY_MS / 1000),
+    format: `${hours < 24 ? 'hh' : '[hh]'}:mm:ss${fraction ? '.000' : ''}`,
+  };
+}
+
 /**
  * Returns `convertRow(cells)`, which turns cell text into the workbook cells that
- * `database/workbookRepository.js` describes. A cell that misses its column's type stays text.
+ * `database/workbookRepository.js` describes. A cell that misses its column's type stays text,
+ * except that `isFromWorkbook` gives booleans, errors and times their types back.
  */
-export function createRowConverter(columns) {
+export function createRowConverter(columns, { isFromWorkbook = false } = {}) {
   const converters = columns.map(createCellConverter);
-  return (cells) => converters.map((convertCell, index) => convertCell(cells[index]));
+  const convertRow = (cells) => converters.map((convertCell, index) => convertCell(cells[index]));
+  if (!isFromWorkbook) return convertRow;
+  return (cells) =>
+    convertRow(cells).map((cell) => (typeof cell === 'string' ? restoreTypedCell(cell) : cell));
 }

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 
+import { yieldIfDue } from '../../../utils/yieldIfDue';
 import { createRowConverter } from './createRowConverter';
 import { toLegalSheetNames } from './sheetLayout';
 import { streamXlsx } from './streamXlsx';
@@ -42,8 +43,9 @@ export async function* convertTableToSheetRows({
   hasHeader = true,
   rowIndex = 0,
   columnIndex = 0,
+  isFromWorkbook,
 }) {
-  const convertRow = createRowConverter(columns);
+  const convertRow = createRowConverter(columns, { isFromWorkbook });
   const leadingCells = new Array(columnIndex).fill(null);
   let nextRowIndex = rowIndex;
 
@@ -53,7 +55,11 @@ export async function* convertTableToSheetRows({
   }
 
   if (hasHeader) yield [createRow(columns.map(({ name }) => name))];
-  for await (const rows of rowBatches) yield rows.map((cells) => createRow(convertRow(cells)));
+  for await (const rows of rowBatches) {
+    const sheetRows = rows.map((cells) => createRow(convertRow(cells)));
+    await yieldIfDue();
+    yield sheetRows;
+  }
 }
 
 /**
