@@ -29,7 +29,7 @@ import { AUTO_CHOICE } from './periods';
 import { REBASE_OPTION } from './rebase';
 import { forEachSlice } from './slices';
 import { splitRows } from './splitRows';
-import { measureValues } from './statistics';
+import { describeNoNumbers, measureValues } from './statistics';
 
 const BAR_STYLES = [
   { value: 'grouped', label: 'Grouped bars' },
@@ -94,6 +94,9 @@ async function buildChartModel({ config, fields }) {
     return { title, emptyMessage: `“${xField.column.name}” has no values. Choose another column.` };
 
   const [groupValues, ...yArrays] = arrays;
+  if (yArrays.every((values) => values.every((value) => value === null)))
+    return { title, emptyMessage: describeNoNumbers(valueFields.map(({ column }) => column.name)) };
+
   const yFields = valueFields.map(({ column }, index) => ({ column, values: yArrays[index] }));
   const split = group && (await splitRows({ column: group.column, values: groupValues }, yArrays[0]));
   const notices = [

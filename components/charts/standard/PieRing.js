@@ -18,12 +18,14 @@ const DIMMED_OPACITY = 0.3;
 const CENTRE_CHARACTER_WIDTH = 12.5;
 
 // The slices from the seventh on share the last arc.
-function listArcs({ values }) {
+function listArcs({ values, total }) {
   const arcValues =
     values.length > MAX_ARC_COUNT
       ? [...values.slice(0, LAST_ARC_INDEX), sum(values.slice(LAST_ARC_INDEX))]
       : values;
-  return pie().sortValues(null)(arcValues);
+  return pie()
+    .sortValues(null)
+    .value((value) => value / total)(arcValues);
 }
 
 function describeCentre(model, arcs, selection, maxLength) {
@@ -33,7 +35,7 @@ function describeCentre(model, arcs, selection, maxLength) {
     return { label: formatKey(dimension, keys[selection]), value: formatShare(values[selection], total) };
   return {
     label: formatCount(keys.length - LAST_ARC_INDEX, 'other'),
-    value: formatShare(arcs[LAST_ARC_INDEX].value, total),
+    value: formatShare(arcs[LAST_ARC_INDEX].data, total),
   };
 }
 
@@ -75,7 +77,7 @@ const PieRing = ({ model, size, hasLabel, selection = null, onScrub, onTap }) =>
                   fill={getSeriesColor(theme, index)}
                   opacity={selection === null || index === selectedArcIndex ? 1 : DIMMED_OPACITY}
                   stroke={theme.colors.card}
-                  strokeWidth={item.value < model.total ? gapWidth : 0}
+                  strokeWidth={item.value < 1 ? gapWidth : 0}
                 />
               ),
           )}
