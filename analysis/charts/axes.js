@@ -19,7 +19,7 @@ const YEAR_MS = 365.25 * DAY_MS;
 const formatExponent = format('.13~e');
 const formatYear = (date) => String(date.getUTCFullYear());
 const formatMonth = (date) => `${SHORT_MONTH_NAMES[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
-const formatMonthDay = (date) => `${date.getUTCDate()} ${SHORT_MONTH_NAMES[date.getUTCMonth()]}`;
+export const formatMonthDay = (date) => `${date.getUTCDate()} ${SHORT_MONTH_NAMES[date.getUTCMonth()]}`;
 const formatMinute = (date) =>
   date % DAY_MS === 0 ? formatMonthDay(date) : date.toISOString().slice(11, 16);
 const formatSecond = (date) => date.toISOString().slice(11, 19);
@@ -62,7 +62,8 @@ function createTickFormatter(step, maxMagnitude) {
     return (value) => (value === 0 ? '0' : formatExponent(value));
   const exponent = Math.min(COMPACT_SUFFIXES.length - 1, Math.floor(Math.log10(maxMagnitude) / 3));
   const divisor = 1000 ** exponent;
-  if (exponent <= 0 || step < divisor / 100) return formatNumber;
+  // 750 is easier to read than 0.75K.
+  if (exponent <= 0 || step < divisor / 100 || (maxMagnitude < 1e4 && step < 1e3)) return formatNumber;
   return (value) => (value === 0 ? '0' : formatNumber(value / divisor) + COMPACT_SUFFIXES[exponent]);
 }
 

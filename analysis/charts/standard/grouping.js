@@ -9,18 +9,20 @@ import { measureValues } from './statistics';
 // Sorting more groups than this would block the interface, and nobody reads that many.
 const MAX_LISTED_GROUP_COUNT = 10_000;
 
-function assignGroups(grouping, values, startIndex, endIndex) {
-  const { keys, groupIndexes, indexesByValue, indexesByIdentity, isDate, getKey, getIdentity } = grouping;
+// `indexesByValue` holds each value as it is written and each group's identity, which is itself a
+// value of that group: its text in lower case, or the first day of its period.
+function assignGroups({ keys, groupIndexes, indexesByValue, period, isText }, values, startIndex, endIndex) {
   for (let index = startIndex; index < endIndex; index += 1) {
     let value = values[index];
-    if (isDate && value !== null) value -= ((value % DAY_MS) + DAY_MS) % DAY_MS;
+    if (period && value !== null) value = Math.floor(value / DAY_MS) * DAY_MS;
     let groupIndex = indexesByValue.get(value);
     if (groupIndex === undefined) {
-      const key = getKey(value);
-      const identity = getIdentity(key);
-      groupIndex = indexesByIdentity.get(identity) ?? keys.push(key) - 1;
-      indexesByIdentity.set(identity, groupIndex);
+      const key = period && value !== null ? getPeriodStart(period, value) : value;
+      const identity = isText ? key.toLowerCase() : key;
+      const isIdentity = identity === value;
+      groupIndex = (isIdentity ? undefined : indexesByValue.get(identity)) ?? keys.push(key) - 1;
       indexesByValue.set(value, groupIndex);
+      if (!isIdentity) indexesByValue.set(identity, groupIndex);
     }
     groupIndexes[index] = groupIndex;
   }
@@ -44,12 +46,9 @@ export async function groupRows(field, { period: chosenPeriod = 'auto', maxPerio
   const grouping = {
     keys: [],
     groupIndexes: new Int32Array(values.length),
-    // The first map spares a repeated value the work of finding its key and identity.
     indexesByValue: new Map(),
-    indexesByIdentity: new Map(),
-    isDate: column.type === 'date',
-    getKey: (value) => (period && value !== null ? getPeriodStart(period, value) : value),
-    getIdentity: (key) => (column.type === 'text' ? key.toLowerCase() : key),
+    period,
+    isText: column.type === 'text',
   };
   await forEachSlice(values.length, (startIndex, endIndex) =>
     assignGroups(grouping, values, startIndex, endIndex),

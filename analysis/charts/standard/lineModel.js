@@ -7,6 +7,7 @@ import { buildSubtitle, describeAggregate, getAggregateFormat, resolveAggregate 
 import { formatKey } from './dimension';
 import { groupSortedRows } from './grouping';
 import { findCommonStart, NO_BASE_MESSAGE, rebaseSeries } from './rebase';
+import { forEachSlice } from './slices';
 import { computeGroupStatistics, describeUndrawableRange, listAggregates, measureValues } from './statistics';
 
 // A series is `{ name, xValues, yValues, valueFormat }`. Its x values ascend and a null y is a gap.
@@ -27,6 +28,17 @@ export function getSharedFormat(seriesList) {
   return isShared ? valueFormat : getValueFormat();
 }
 
+async function hasRepeatedX(sources) {
+  let hasRepeats = false;
+  for (const xValues of new Set(sources.map((source) => source.xValues))) {
+    await forEachSlice(xValues.length - 1, (startIndex, endIndex) => {
+      for (let index = startIndex; !hasRepeats && index < endIndex; index += 1)
+        hasRepeats = xValues[index] === xValues[index + 1];
+    });
+  }
+  return hasRepeats;
+}
+
 /**
  * Combines the rows of `sources`, each `{ name, column, xValues, yValues }`, as `config` asks.
  * Returns `{ series, aggregate, period }`, without `aggregate` where each point is one row.
@@ -35,12 +47,8 @@ export async function aggregateSeries(sources, xColumn, config) {
   const isGroupable = config.aggregate !== 'none';
   const period =
     isGroupable && xColumn.type === 'date' && config.period !== 'auto' ? config.period : undefined;
-  const groupings = new Map();
-  for (const { xValues } of isGroupable ? sources : []) {
-    if (!groupings.has(xValues)) groupings.set(xValues, await groupSortedRows(xValues, period));
-  }
-  const hasRepeats = [...groupings].some(([xValues, { keys }]) => keys.length < xValues.length);
-  const isAggregated = isGroupable && (hasRepeats || period || config.aggregate !== 'auto');
+  const isChosen = period || config.aggregate !== 'auto';
+  const isAggregated = isGroupable && (isChosen || (await hasRepeatedX(sources)));
   const aggregate = isAggregated
     ? resolveAggregate(
         config.aggregate,
@@ -48,17 +56,20 @@ export async function aggregateSeries(sources, xColumn, config) {
       )
     : undefined;
 
+  // The columns of one dataset share their x values, and so one grouping.
+  const groupings = new Map();
+  async function aggregateSource({ xValues, yValues }) {
+    if (!groupings.has(xValues)) groupings.set(xValues, await groupSortedRows(xValues, period));
+    const { keys, groupIndexes } = groupings.get(xValues);
+    const statistics = await computeGroupStatistics(groupIndexes, keys.length, yValues);
+    return { xValues: keys, yValues: await listAggregates(statistics, aggregate) };
+  }
+
   const series = [];
-  for (const { column, ...source } of sources) {
-    const { keys, groupIndexes } = groupings.get(source.xValues) ?? {};
-    const yValues = aggregate
-      ? await listAggregates(
-          await computeGroupStatistics(groupIndexes, keys.length, source.yValues),
-          aggregate,
-        )
-      : source.yValues;
-    const valueFormat = getAggregateFormat(aggregate, column, config.unit, yValues);
-    series.push({ ...source, xValues: aggregate ? keys : source.xValues, yValues, valueFormat });
+  for (const source of sources) {
+    const { xValues, yValues } = aggregate ? await aggregateSource(source) : source;
+    const valueFormat = getAggregateFormat(aggregate, source.column, config.unit, yValues);
+    series.push({ name: source.name, xValues, yValues, valueFormat });
   }
   return { series, aggregate, period };
 }

@@ -1,7 +1,7 @@
 import { forEachRange } from '../../../utils/forEachRange';
 
-// The slowest loop, which groups distinct texts, stays well within a block's limit at this length.
-const SLICE_ROW_COUNT = 10_000;
+// The slowest loop, which parses dates, stays well within the 100 ms limit of a block at this length.
+const SLICE_ROW_COUNT = 5_000;
 
 /** `forEachRange` for the tight loops over a chart's columns. */
 export const forEachSlice = (rowCount, handleSlice) =>

@@ -66,7 +66,7 @@ const BarList = ({
               {index + 1}
             </AppText>
           )}
-          <AppText variant="detail" numberOfLines={1} style={styles.name}>
+          <AppText variant="detail" numberOfLines={mode === 'export' ? 1 : 2} style={styles.name}>
             {name}
           </AppText>
           <AppText variant="labelStrong" isTabular numberOfLines={1} style={styles.value}>

@@ -48,7 +48,7 @@ function listCells(model, month, { cellWidth, cellHeight, top }) {
 const CellLabels = ({ cells, cellWidth, cellHeight }) => {
   const { colors, onIntensityColors } = useTheme();
   const widthPerPoint = max(cells, ({ label }) => estimateTextWidth(label, 1));
-  const valueFontSize = Math.min(MAX_VALUE_FONT_SIZE, (cellWidth - 4) / widthPerPoint);
+  const valueFontSize = Math.min(MAX_VALUE_FONT_SIZE, (cellWidth - 7) / widthPerPoint);
   const dayFontSize = cellHeight < 40 ? 8 : 10;
   return cells.flatMap(({ day, step, label, x, y }, dayIndex) => {
     const fill = step === null ? colors.secondaryText : onIntensityColors[step];

@@ -10,12 +10,13 @@ const MAX_THUMBNAIL_POINT_COUNT = 400;
 const MAX_ZOOM_SCALE = 200;
 const DOMAIN_PADDING_RATIO = 0.04;
 
-function listVisibleIndexes({ xValues }, [minX, maxX]) {
-  const indexes = [];
+function countVisiblePoints({ xValues, xRange }, [minX, maxX]) {
+  if (minX <= xRange.min && maxX >= xRange.max) return xValues.length;
+  let pointCount = 0;
   for (let index = 0; index < xValues.length; index += 1) {
-    if (xValues[index] >= minX && xValues[index] <= maxX) indexes.push(index);
+    if (xValues[index] >= minX && xValues[index] <= maxX) pointCount += 1;
   }
-  return indexes;
+  return pointCount;
 }
 
 /**
@@ -24,27 +25,30 @@ function listVisibleIndexes({ xValues }, [minX, maxX]) {
  * keeps the density.
  */
 export function samplePoints(model, domain, maxPointCount) {
-  const indexes = listVisibleIndexes(model, domain);
-  if (indexes.length <= maxPointCount) return indexes;
-
   const { xValues, yValues, yRange } = model;
-  const gridSize = Math.floor(Math.sqrt(maxPointCount / 2));
-  const stride = Math.ceil(indexes.length / (maxPointCount / 2));
-  const minX = domain[0];
+  const [minX, maxX] = domain;
   const minY = yRange.min;
-  const columnsPerUnit = (gridSize - 1) / (domain[1] - minX);
+  const visibleCount = countVisiblePoints(model, domain);
+  const stride = visibleCount <= maxPointCount ? 1 : Math.ceil(visibleCount / (maxPointCount / 2));
+  const gridSize = Math.floor(Math.sqrt(maxPointCount / 2));
+  const columnsPerUnit = (gridSize - 1) / (maxX - minX);
   const rowsPerUnit = (gridSize - 1) / (yRange.max - minY || 1);
   const isOccupied = new Uint8Array(gridSize * gridSize);
-  const sample = [];
-  for (let position = 0; position < indexes.length; position += 1) {
-    const index = indexes[position];
+  const indexes = [];
+  let skipCount = 0;
+  for (let index = 0; index < xValues.length; index += 1) {
+    const x = xValues[index];
+    if (x < minX || x > maxX) continue;
+    // `| 0` rounds down without the cost of a call.
     const cell =
-      (((xValues[index] - minX) * columnsPerUnit) | 0) * gridSize +
-      (((yValues[index] - minY) * rowsPerUnit) | 0);
-    if (isOccupied[cell] === 0 || position % stride === 0) sample.push(index);
-    isOccupied[cell] = 1;
+      (((x - minX) * columnsPerUnit) | 0) * gridSize + (((yValues[index] - minY) * rowsPerUnit) | 0);
+    if (skipCount === 0 || isOccupied[cell] === 0) {
+      indexes.push(index);
+      isOccupied[cell] = 1;
+    }
+    skipCount = skipCount === 0 ? stride - 1 : skipCount - 1;
   }
-  return sample;
+  return indexes;
 }
 
 /** Returns the `plot` of `InteractivePlot` for a scatter model. Its selection is a point's index. */
