@@ -4,6 +4,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { MIN_TARGET_SIZE } from '../../theme/tokens';
+import { findControlFaults } from '../preview/findControlFaults';
 import { openPreviewApp } from '../preview/openPreviewApp';
 import { launchChromium, startPreview } from '../preview/startPreview';
 
@@ -53,6 +55,9 @@ async function captureState(page, stateName) {
       await page.evaluate(waitUntilSettled, [SETTLE_DELAY_MS, SETTLE_TIMEOUT_MS]);
       await page.screenshot({ path: path.join(options.output, `${stateName}-${size}-${colorScheme}.png`) });
     }
+    const faults = await page.evaluate(findControlFaults, MIN_TARGET_SIZE);
+    if (faults.length > 0)
+      console.log(`${stateName} at ${size}: ${faults.length} control faults, such as ${faults[0]}`);
   }
   await page.setViewportSize(initialSize);
 }
