@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 
+import { SOURCE_TYPES } from '../../data/sourceTypes';
 import { useServices } from '../../hooks/contexts';
 import { useQuery } from '../../hooks/useQuery';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
-import DatasetPickerSheet from '../DatasetPickerSheet';
+import PickerSheet from '../PickerSheet';
 import QueryView from '../QueryView';
 
 /** Chooses a dataset to compare `chart` with, and passes its `{ datasetId, xColumnId, yColumnId }` to `onChoose`. */
@@ -31,10 +32,15 @@ const CompareSheet = ({ chart, onChoose, onClose }) => {
     );
   }
   return (
-    <DatasetPickerSheet
+    <PickerSheet
       title="Compare with"
-      datasets={candidates.map(({ dataset }) => dataset)}
-      onChange={(datasetId) => onChoose(candidates.find(({ dataset }) => dataset.id === datasetId).series)}
+      options={candidates.map(({ dataset, columnName }, index) => ({
+        value: index,
+        label: dataset.name,
+        description: columnName,
+        icon: SOURCE_TYPES[dataset.sourceType].icon,
+      }))}
+      onChange={(index) => onChoose(candidates[index].series)}
       onClose={onClose}
     />
   );

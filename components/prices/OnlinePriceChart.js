@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { buildPointFields, buildPointModel } from '../../analysis/prices/pricePoints';
 import { useServices, useSnackbar } from '../../hooks/contexts';
@@ -75,7 +75,7 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
           onAction={onRetry}
         />
       )}
-      <ChipRow isWrapped contentStyle={{ justifyContent: 'space-between' }}>
+      <ChipRow isWrapped contentStyle={styles.row}>
         {datasetId ? (
           <Chip
             icon="checkmark"
@@ -94,5 +94,9 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
     </PriceChartFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+});
 
 export default OnlinePriceChart;

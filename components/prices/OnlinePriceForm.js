@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { utcYear } from 'd3-time';
 import { useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { describeRequestDates } from '../../analysis/prices/pricePoints';
 import { useTask } from '../../hooks/useTask';
 import { createPriceRequest } from '../../services/prices/priceRequest';
+import { spacing } from '../../theme/tokens';
 import { formatLocalDay, getLocalToday } from '../../utils/formatDate';
 import { getUserMessage } from '../../utils/messages';
 import Button from '../Button';
@@ -63,7 +64,7 @@ const OnlinePriceForm = ({ recentRequests }) => {
       <Button label="Get prices" icon="cloud-download-outline" onPress={handleSubmit} />
       {recentRequests.length > 0 && (
         <Section title="Recent" description="These also open offline.">
-          <Card style={{ gap: 0, paddingVertical: 4 }}>
+          <Card style={styles.recentCard}>
             {recentRequests.map(({ fetchedAt, ...request }) => (
               <ListRow
                 key={JSON.stringify(request)}
@@ -79,5 +80,9 @@ const OnlinePriceForm = ({ recentRequests }) => {
     </ScrollContent>
   );
 };
+
+const styles = StyleSheet.create({
+  recentCard: { gap: 0, paddingVertical: spacing.xs },
+});
 
 export default OnlinePriceForm;

@@ -8,13 +8,16 @@ import Section from '../Section';
 
 const PLACEHOLDERS = [
   { name: '{asset}', description: 'The asset ID. Required.' },
-  { name: '{from}', description: 'The first day, as 2024-01-31.' },
+  { name: '{from}', description: 'The first day.' },
   { name: '{to}', description: 'The last day.' },
 ];
 
 const PriceAddressHelp = () => (
   <>
-    <Section title="Placeholders" description="Plotsheet fills these in for each request.">
+    <Section
+      title="Placeholders"
+      description="Plotsheet fills these in for each request, writing days as 2024-01-31."
+    >
       <Card>
         {PLACEHOLDERS.map(({ name, description }) => (
           <View key={name} style={styles.row}>

@@ -2,6 +2,8 @@ import http from 'node:http';
 import { inspect } from 'node:util';
 
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
+import { openSqliteConnection } from '../../dev/standIns/openSqliteConnection';
+import { openTestServices } from '../../tests/support/testServices';
 import { getUserMessage } from '../../utils/messages';
 import { createHttpPriceSource } from './createHttpPriceSource';
 import { PRICE_ADDRESS_KEY } from './priceAddress';
@@ -184,4 +186,31 @@ test('the source id follows the host and path, not the query', async () => {
 
 test('without an address there is no source id', async () => {
   expect(await (await createSource({ address: null })).getSourceId()).toBeNull();
+});
+
+test('fetching and saving prices puts no part of the address in the database', async () => {
+  handleRequest = (_, response) => response.end('date,price\n2024-01-02,1');
+  const connection = openSqliteConnection();
+  const secretStorage = createMemoryStorage();
+  const priceSource = createHttpPriceSource({ secretStorage, fetch: fetchWithoutTls });
+  const { services } = await openTestServices({
+    openConnection: async () => connection,
+    secretStorage,
+    priceSource,
+  });
+
+  await services.prices.savePriceAddress(`${origin}/${API_KEY}/{asset}?key=${API_KEY}`);
+  const { points } = await services.prices.fetchPrices({
+    assetId: 'ACME',
+    from: '2024-01-01',
+    to: '2024-01-31',
+  });
+  await services.prices.savePointsAsDataset('ACME', points);
+
+  const tables = await connection.getAllAsync("SELECT name FROM sqlite_schema WHERE type = 'table'", []);
+  const content = JSON.stringify(
+    await Promise.all(tables.map(({ name }) => connection.getAllAsync(`SELECT * FROM ${name}`, []))),
+  );
+  expect(content).toContain('ACME');
+  expect(content).not.toMatch(/secret-key|127\.0\.0\.1/);
 });

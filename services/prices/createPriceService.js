@@ -1,4 +1,5 @@
 import { liveChart } from '../../analysis/charts/prices/live';
+import { findComparableColumns } from '../../analysis/charts/prices/priceFields';
 import { createInitialConfig } from '../../analysis/charts/suggestCharts';
 import { buildPointTable, selectPoints } from '../../analysis/prices/pricePoints';
 import { findCachedPrices, listCachedRequests, saveCachedPrices } from '../../database/priceCacheRepository';
@@ -90,22 +91,18 @@ export function createPriceService({ adapters, database, changes, services }) {
     return services.charts.loadChartModel({ ...chart, config }, options);
   }
 
-  /** Returns `{ dataset, series }` for each dataset of one asset that has a price column which `chart` lacks. */
+  /** Returns `{ dataset, columnName, series }` for each dataset that can add a series to `chart`. */
   async function listComparisonCandidates({ datasetId, config, comparedSeries = [] }) {
     const usedSeries = [{ datasetId, yColumnId: config.yColumnIds?.[0] }, ...comparedSeries];
     const candidates = [];
     for (const dataset of await listPriceDatasets()) {
-      const profile = await services.charts.loadProfile(dataset);
-      const isUnused = ({ id }) =>
-        !usedSeries.some((series) => series.datasetId === dataset.id && series.yColumnId === id);
-      const columns = profile.columns.filter(isUnused);
-      const { xColumnId, yColumnIds, groupColumnId } = liveChart.mapColumns({
-        ...profile,
-        columns,
-        valueColumns: profile.valueColumns.filter(isUnused),
-      });
-      if (xColumnId && yColumnIds.length > 0 && !groupColumnId)
-        candidates.push({ dataset, series: { datasetId: dataset.id, xColumnId, yColumnId: yColumnIds[0] } });
+      const usedColumnIds = usedSeries
+        .filter((series) => series.datasetId === dataset.id)
+        .map(({ yColumnId }) => yColumnId);
+      const columns = findComparableColumns(await services.charts.loadProfile(dataset), usedColumnIds);
+      if (!columns) continue;
+      const series = { datasetId: dataset.id, xColumnId: columns.date.id, yColumnId: columns.price.id };
+      candidates.push({ dataset, columnName: columns.price.name, series });
     }
     return candidates;
   }

@@ -132,7 +132,7 @@ test('testing an address stores neither it nor its prices', async () => {
 
 test('a comparison is offered the datasets that have another price of one asset', async () => {
   const context = await openPrices();
-  const { id } = await importContent(context, 'own.csv', 'Date,Close\n2024-01-02,1');
+  const { id } = await importContent(context, 'own.csv', 'Date,Close,Volume\n2024-01-02,1,500');
   await importContent(context, 'other.csv', 'Date,Close\n2024-01-02,2');
   await importContent(context, 'undated.csv', 'Item,Price\nTea,2');
   await importContent(
@@ -145,4 +145,12 @@ test('a comparison is offered the datasets that have another price of one asset'
   const candidates = await context.prices.listComparisonCandidates(chart);
 
   expect(candidates.map(({ dataset }) => dataset.name)).toEqual(['other']);
+});
+
+test('a table with a column for each currency is offered its next column', async () => {
+  const context = await openPrices();
+  const { id } = await importContent(context, 'rates.csv', 'Date,USD,JPY\n2024-01-02,1.1,156');
+  const { chart } = await context.prices.loadLiveDraft(id);
+
+  expect(await context.prices.listComparisonCandidates(chart)).toMatchObject([{ columnName: 'JPY' }]);
 });

@@ -1,5 +1,5 @@
 import { formatDay } from '../../../utils/formatDate';
-import { findPriceColumns } from '../../prices/priceColumns';
+import { findPriceColumns, isCloseColumn } from '../../prices/priceColumns';
 import { PRICE_RANGES } from '../../prices/priceRanges';
 import { buildPriceSeries, selectRows } from '../../prices/priceSeries';
 import { describeSkippedRows } from '../notices';
@@ -27,18 +27,39 @@ export const NO_PRICES_MESSAGE = 'No row has both a date and a price.';
 export const getDateSort = ({ config }) => ({ columnId: config.xColumnId });
 export const describeDates = (startDate, endDate) => `${formatDay(startDate)} – ${formatDay(endDate)}`;
 
+// An asset column counts only if it names several assets, each more than once.
+function findProfiledColumns({ columns, valueColumns, categoryColumns }, excludedIds = []) {
+  const isUsable = ({ id, sampleValues }) => sampleValues.length > 0 && !excludedIds.includes(id);
+  const { asset, ...priceColumns } = findPriceColumns(
+    columns.filter(isUsable),
+    valueColumns.filter(isUsable),
+  );
+  return { ...priceColumns, asset: categoryColumns.includes(asset) ? asset : undefined };
+}
+
 /** Returns the column ids of a price chart for the profiled dataset. */
-export function mapPriceColumns({ columns, valueColumns, categoryColumns }) {
-  const filledColumns = columns.filter(({ sampleValues }) => sampleValues.length > 0);
-  const { date, price, open, high, low, asset } = findPriceColumns(filledColumns, valueColumns);
+export function mapPriceColumns(profile) {
+  const { date, price, open, high, low, asset } = findProfiledColumns(profile);
   return {
     xColumnId: date?.id,
     yColumnIds: price ? [price.id] : [],
     openColumnId: open?.id,
     highColumnId: high?.id,
     lowColumnId: low?.id,
-    groupColumnId: categoryColumns.includes(asset) ? asset.id : undefined,
+    groupColumnId: asset?.id,
   };
+}
+
+/**
+ * Returns the `{ date, price }` that the profiled dataset can add to a comparison, or null. Once
+ * some of its columns are used, only a table with a column for each asset has another price.
+ */
+export function findComparableColumns(profile, usedColumnIds) {
+  const { date, price: mainPrice, open, asset } = findProfiledColumns(profile);
+  if (!date || !mainPrice || asset) return null;
+  if (usedColumnIds.length > 0 && (open || isCloseColumn(mainPrice))) return null;
+  const { price } = findProfiledColumns(profile, usedColumnIds);
+  return price ? { date, price } : null;
 }
 
 /**

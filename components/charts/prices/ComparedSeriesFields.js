@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_COMPARED_SERIES_COUNT } from '../../../analysis/charts/prices/comparison';
 import { toColumnOption } from '../../../data/columnTypes';
 import { useDataset } from '../../../hooks/useDataset';
+import { spacing } from '../../../theme/tokens';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
 import CompareSheet from '../../prices/CompareSheet';
@@ -80,7 +81,7 @@ const ComparedSeriesFields = ({ chart, onChange }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
-  fields: { flex: 1, gap: 8 },
+  fields: { flex: 1, gap: spacing.sm },
 });
 
 export default ComparedSeriesFields;

@@ -28,7 +28,7 @@ const ReplayControls = ({ replay }) => {
           style={styles.play}
         />
         <Slider
-          aria-label="Replay position"
+          accessibilityLabel="Replay position"
           maximumValue={stepCount}
           step={1}
           tapToSeek
