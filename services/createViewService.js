@@ -6,6 +6,7 @@ import { listViewCells, listViewRowIndexes, listViewValues } from '../database/v
 import { throwIfAborted } from '../utils/cancellation';
 import { createLruCache } from '../utils/createLruCache';
 import { createTaskQueue } from '../utils/createTaskQueue';
+import { forEachRange } from '../utils/forEachRange';
 
 // At 200,000 rows an entry takes about 2 MB for numbers and 10 MB for text.
 const MAX_CACHED_ARRAY_COUNT = 16;
@@ -24,12 +25,19 @@ function selectsConsecutiveRows(dataset, { filter, sort, excludedRowIndex = null
 }
 
 // `values` are aligned with the ascending `rowIndexes`; the result is aligned with `sortedRowIndexes`.
-function reorderValues(values, rowIndexes, sortedRowIndexes) {
+async function reorderValues(values, rowIndexes, sortedRowIndexes) {
   const positionsByRowIndex = new Int32Array((rowIndexes[rowIndexes.length - 1] ?? 0) + 1);
   for (let position = 0; position < rowIndexes.length; position += 1) {
     positionsByRowIndex[rowIndexes[position]] = position;
   }
-  return sortedRowIndexes.map((rowIndex) => values[positionsByRowIndex[rowIndex]]);
+  const sortedValues = [];
+  const appendValues = (start, end) => {
+    for (let position = start; position < end; position += 1) {
+      sortedValues.push(values[positionsByRowIndex[sortedRowIndexes[position]]]);
+    }
+  };
+  await forEachRange(sortedRowIndexes.length, appendValues, { rangeLength: SLICE_ROW_COUNT });
+  return sortedValues;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { memo, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -137,4 +137,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   numbers: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 }));
 
-export default memo(DataGrid);
+// Not memoized: inside a `memo` component, React 19.2 never updates the closure of `useEffectEvent`.
+export default DataGrid;

@@ -1,7 +1,7 @@
 import { bisectRight } from 'd3-array';
 
 import { COLUMN_TYPES } from '../../data/columnTypes';
-import { MIN_TARGET_SIZE } from '../../theme/tokens';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../../theme/tokens';
 import { clampNumber } from '../../utils/clampNumber';
 import { formatInteger } from '../../utils/formatNumber';
 import { measureColumnWidth } from '../PreviewTable';
@@ -18,7 +18,6 @@ const OVERSCAN_ROW_COUNT = 12;
 const ROW_STEP = 4;
 const OVERSCAN_WIDTH = 160;
 
-const MAX_FONT_SCALE = 1.6;
 const DIGIT_WIDTH = 7.6;
 const NUMBER_PADDING = 18;
 const MIN_NUMBER_WIDTH = 36;

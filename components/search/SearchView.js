@@ -9,11 +9,10 @@ import { useTheme } from '../../theme';
 import { spacing } from '../../theme/tokens';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
 import Button from '../Button';
-import EmptyState from '../EmptyState';
-import DataGrid from '../grid/DataGrid';
 import QueryView from '../QueryView';
 import Screen from '../Screen';
 import SearchForm from './SearchForm';
+import SearchResults from './SearchResults';
 import { useSearchForm } from './useSearchForm';
 
 const TYPING_DELAY_MS = 200;
@@ -38,7 +37,7 @@ const SearchView = ({ dataset, initialFilter }) => {
   const form = useSearchForm(columns, initialFilter);
   const [sort, setSort] = useState();
 
-  // The grid's props derive only from `view`, so a keystroke does not render it.
+  // No prop of `SearchResults` changes before `view` does, so a keystroke does not render the grid.
   const appliedFilter = useDebouncedValue(form.filter, TYPING_DELAY_MS);
   const view = useMemo(() => ({ filter: appliedFilter, sort }), [appliedFilter, sort]);
   const query = useRowSource(datasetId, view);
@@ -56,38 +55,6 @@ const SearchView = ({ dataset, initialFilter }) => {
   const isSearching = query.isLoading || appliedFilter !== form.filter;
   const hasResults = form.filter !== null && (isSearching || query.data?.rowCount > 0);
   const routeParams = { datasetId, filter: isFilterEmpty(form.filter) ? undefined : form.filter };
-
-  function renderResults(source) {
-    if (source.view.filter === null) {
-      return (
-        <EmptyState
-          illustration={false}
-          title="Check the value"
-          message="One condition has a value that its column cannot hold."
-        />
-      );
-    }
-    if (source.rowCount === 0) {
-      return (
-        <EmptyState
-          illustration={false}
-          title="No matching rows"
-          message="Change a value, or remove a condition."
-        >
-          <Button label="Start over" variant="secondary" isCompact onPress={form.clearSearch} />
-        </EmptyState>
-      );
-    }
-    return (
-      <DataGrid
-        source={source}
-        revealedColumnId={source.view.filter.conditions.slice(-1)[0]?.columnId}
-        headerHint="Changes the sort"
-        onPressRow={handlePressRow}
-        onPressColumn={handlePressColumn}
-      />
-    );
-  }
 
   return (
     <Screen
@@ -119,7 +86,14 @@ const SearchView = ({ dataset, initialFilter }) => {
       <SearchForm columns={columns} form={form} />
       <View style={styles.results}>
         <QueryView query={query} loadingMessage="Searching…" errorTitle="The search failed">
-          {renderResults}
+          {(source) => (
+            <SearchResults
+              source={source}
+              onPressRow={handlePressRow}
+              onPressColumn={handlePressColumn}
+              onClearSearch={form.clearSearch}
+            />
+          )}
         </QueryView>
       </View>
     </Screen>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { createDraft, resolveDraft, toDraft } from '../../analysis/conditionDrafts';
 import { getConditionColumn } from '../../analysis/filters';
@@ -34,11 +34,11 @@ export function useSearchForm(columns, initialFilter) {
     setOpenIndex(null);
   }
 
-  function clearSearch() {
+  const clearSearch = useCallback(() => {
     setText('');
     setDrafts([createDraft(columns[0])]);
     setOpenIndex(0);
-  }
+  }, [columns]);
 
   return {
     text,

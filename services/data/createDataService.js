@@ -1,7 +1,7 @@
 import { createColumnEditing } from './createColumnEditing';
 import { createRowEditing } from './createRowEditing';
 import { loadColumnProfile } from './loadColumnProfile';
-import { getRowNumber, openRowSource } from './openRowSource';
+import { loadRowNumbering, openRowSource } from './openRowSource';
 import { readRowCells } from './readRecords';
 
 /** Reads a dataset for the grid and the Row Editor, and changes its rows and columns. */
@@ -18,11 +18,12 @@ export function createDataService(context) {
 
     const cells = await readRowCells(database, datasetId, rowIndex);
     const rowIndexes = await services.views.loadRowIndexes(dataset, view);
+    const numbering = await loadRowNumbering(services.views, dataset);
     const position = rowIndexes.indexOf(rowIndex);
     return {
       dataset,
       index: rowIndex,
-      number: getRowNumber(await services.views.loadRowIndexes(dataset, {}), rowIndex),
+      number: numbering.getNumber(rowIndex),
       cells,
       previousIndex: rowIndexes[position - 1],
       nextIndex: position === -1 ? undefined : rowIndexes[position + 1],

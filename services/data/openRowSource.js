@@ -15,13 +15,25 @@ export function getRowNumber(allRowIndexes, rowIndex) {
   return bisectLeft(allRowIndexes, rowIndex) + 1;
 }
 
+/** Returns `{ getNumber(rowIndex), getIndex(rowNumber) }`. It reads nothing until a row has been deleted. */
+export async function loadRowNumbering(views, dataset) {
+  if (dataset.rowCount === dataset.nextRowIndex) {
+    return { getNumber: (rowIndex) => rowIndex + 1, getIndex: (rowNumber) => rowNumber - 1 };
+  }
+  const rowIndexes = await views.loadRowIndexes(dataset, {});
+  return {
+    getNumber: (rowIndex) => getRowNumber(rowIndexes, rowIndex),
+    getIndex: (rowNumber) => rowIndexes[rowNumber - 1],
+  };
+}
+
 /**
  * Computes the row order of `view` once, and returns a source that reads it in pages. A `position`
  * is an offset into that order. A row is `{ index, number, cells }`.
  */
 export async function openRowSource(views, dataset, view, { signal } = {}) {
   const rowIndexes = await views.loadRowIndexes(dataset, view, { signal });
-  const allRowIndexes = await views.loadRowIndexes(dataset, {});
+  const numbering = await loadRowNumbering(views, dataset);
   const pageRowCount = Math.min(MAX_PAGE_ROW_COUNT, getBatchRowCount(dataset.columns.length));
   const pages = createLruCache(MAX_CACHED_PAGE_COUNT);
   const enqueueLoad = createTaskQueue();
@@ -35,7 +47,7 @@ export async function openRowSource(views, dataset, view, { signal } = {}) {
     // A row that was deleted since the order was computed leaves a gap instead of shifting the others.
     const page = rows.map((row) => [
       start + pageRowIndexes.indexOf(row.index),
-      { ...row, number: getRowNumber(allRowIndexes, row.index) },
+      { ...row, number: numbering.getNumber(row.index) },
     ]);
     pages.set(pageIndex, page);
     return page;
@@ -56,7 +68,7 @@ export async function openRowSource(views, dataset, view, { signal } = {}) {
     });
 
   const firstRows = await loadPages(0, 0, { signal });
-  const spreadRows = await views.loadRows(dataset, pickEvenly(allRowIndexes, pageRowCount));
+  const spreadRows = await views.loadRows(dataset, pickEvenly(rowIndexes, pageRowCount));
 
   return {
     dataset,
@@ -67,6 +79,6 @@ export async function openRowSource(views, dataset, view, { signal } = {}) {
     sampleCells: [...firstRows.values(), ...spreadRows].map(({ cells }) => cells),
     loadPages,
     /** Returns the position of the row numbered `rowNumber`, or -1 if the view lacks it. */
-    findPosition: (rowNumber) => rowIndexes.indexOf(allRowIndexes[rowNumber - 1]),
+    findPosition: (rowNumber) => rowIndexes.indexOf(numbering.getIndex(rowNumber)),
   };
 }

@@ -22,10 +22,10 @@ async function openTable(columns = FRUIT_COLUMNS, rows = FRUIT_ROWS) {
   await findButton(/^Row 1, /);
 }
 
-const openLongTable = () =>
+const openIdTable = (rowCount) =>
   openTable(
     [{ name: 'id', type: 'text' }],
-    range(50_000).map((index) => [`id ${index + 1}`]),
+    range(rowCount).map((index) => [`id ${index + 1}`]),
   );
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -46,11 +46,11 @@ describe('the grid', () => {
   });
 
   test('draws only the rows near the viewport', async () => {
-    await openLongTable();
+    await openIdTable(1_000);
 
-    await scrollGrid('grid-rows', { y: 5_000 * ROW_HEIGHT });
+    await scrollGrid('grid-rows', { y: 500 * ROW_HEIGHT });
 
-    expect(await findButton('Row 5,001, id: id 5001')).toBeOnTheScreen();
+    expect(await findButton('Row 501, id: id 501')).toBeOnTheScreen();
     expect(listRowLabels().length).toBeLessThan(50);
   });
 
@@ -68,22 +68,35 @@ describe('the grid', () => {
   });
 
   test('goes to a row beyond its scroll window', async () => {
-    await openLongTable();
+    await openIdTable(22_000);
 
     await press('Go to row');
-    await enterText('Row number', '45000');
+    await enterText('Row number', '21500');
     await press('Go');
 
-    expect(await findButton('Row 45,000, id: id 45000')).toBeOnTheScreen();
+    expect(await findButton('Row 21,500, id: id 21500')).toBeOnTheScreen();
   });
 
   test('keeps its rows when a late scroll event follows a move of the window', async () => {
-    await openLongTable();
+    await openIdTable(22_000);
 
     await scrollGrid('grid-rows', { y: 19_900 * ROW_HEIGHT });
     await scrollGrid('grid-rows', { y: 19_901 * ROW_HEIGHT });
 
     expect(await findButton('Row 19,901, id: id 19901')).toBeOnTheScreen();
+  });
+
+  test('goes to a row at its position in the sorted order', async () => {
+    await openIdTable(300);
+    await press('id, Text');
+    await press('Z to A', 'radio');
+    await findButton('id, Text, sorted descending');
+
+    await press('Go to row');
+    await enterText('Row number', '1');
+    await press('Go');
+
+    expect(await findButton('Row 1, id: id 1')).toBeOnTheScreen();
   });
 
   test('refuses a row number past the end', async () => {
