@@ -1,13 +1,13 @@
 import { isEmptyMarker } from '../values';
 import { parseDate } from '../values/dates';
-import { parseNumber } from '../values/numbers';
+import { isNumber } from '../values/numbers';
 
 const MAX_TITLE_ROW_COUNT = 40;
+const CONFIRMING_ROW_COUNT = 3;
 const YEAR_PATTERN = /^(19|20)\d\d$/;
 const DATE_LABEL_PATTERN = /^(date|day|month|time|timestamp|datum|fecha|data)$/i;
 
 const isDate = (text) => (parseDate(text, 'dmy') ?? parseDate(text, 'mdy')) !== null;
-const isNumber = (text) => (parseNumber(text, '.') ?? parseNumber(text, ',')) !== null;
 
 function describeRow({ index, cells }) {
   const texts = cells.map((cell) => cell.trim());
@@ -28,6 +28,12 @@ function describeRow({ index, cells }) {
 
 const followsBlankRow = (rows, position) =>
   position > 0 && rows[position].index > rows[position - 1].index + 1;
+
+/** Counts the "# …" lines above a header. One alone may be the header, as in "# of sales". */
+function countCommentRows(rows) {
+  const count = rows.findIndex(({ texts }) => !/^#(\s|$)/.test(texts[0]));
+  return count > 1 && rows[count].isLabelRow ? count : 0;
+}
 
 /** Returns the position of the first row that is about as wide as the table. */
 function skipNarrowRows(rows) {
@@ -51,20 +57,26 @@ function skipNarrowRows(rows) {
   return startPosition;
 }
 
-const labelsDates = (row, dataRow) =>
-  row.texts.some((text, index) => DATE_LABEL_PATTERN.test(text) && isDate(dataRow.texts[index] ?? ''));
+/** Whether `row` alone labels a column of dates, as in "Date" below a preamble of "Series" and "Key". */
+function labelsDatesAlone(row, dataRow, earlierRows) {
+  const index = row.texts.findIndex(
+    (text, columnIndex) => DATE_LABEL_PATTERN.test(text) && isDate(dataRow.texts[columnIndex] ?? ''),
+  );
+  const belongsToColumn = ({ texts }) => DATE_LABEL_PATTERN.test(texts[index]) || isDate(texts[index] ?? '');
+  return index !== -1 && !earlierRows.some(belongsToColumn);
+}
 
 /** Whether the row at `position` is a better header than every row above it from `startPosition` on. */
 function isLaterHeader(rows, startPosition, position) {
-  const [row, dataRow] = rows.slice(position, position + 2);
-  if (!row.isLabelRow || dataRow.isLabelRow || dataRow.width * 2 <= row.width) return false;
+  const [row, ...dataRows] = rows.slice(position, position + 1 + CONFIRMING_ROW_COUNT);
+  if (!row.isLabelRow || dataRows.some(({ isLabelRow }) => isLabelRow)) return false;
+  if (dataRows[0].width * 2 <= row.width) return false;
   const earlierRows = rows.slice(startPosition, position);
-  const hasEarlierData = earlierRows.some(({ isLabelRow }) => !isLabelRow);
+  if (labelsDatesAlone(row, dataRows[0], earlierRows)) return true;
   const isSetApart = followsBlankRow(rows, position) && !followsBlankRow(rows, position + 1);
   const isWidest = earlierRows.every(({ width }) => width < row.width);
-  if (hasEarlierData) return isSetApart && isWidest;
-  if (isSetApart || (isWidest && earlierRows.length > 1)) return true;
-  return labelsDates(row, dataRow) && !earlierRows.some((earlierRow) => labelsDates(earlierRow, dataRow));
+  const hasEarlierData = earlierRows.some(({ isLabelRow }) => !isLabelRow);
+  return hasEarlierData ? isSetApart && isWidest : isSetApart || (isWidest && earlierRows.length > 1);
 }
 
 /**
@@ -73,6 +85,8 @@ function isLaterHeader(rows, startPosition, position) {
  */
 export function findHeaderRow(sampleRows) {
   const rows = sampleRows.slice(0, 2 * MAX_TITLE_ROW_COUNT).map(describeRow);
+  const commentCount = countCommentRows(rows);
+  if (commentCount > 0) return commentCount;
   const startPosition = skipNarrowRows(rows);
   for (
     let position = startPosition + 1;

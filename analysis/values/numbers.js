@@ -81,6 +81,9 @@ export function parseNumber(cell, decimalSeparator = '.') {
   return parts && evaluateNumber(parts, decimalSeparator);
 }
 
+/** Whether `cell` is a number under either decimal separator. */
+export const isNumber = (cell) => (parseNumber(cell, '.') ?? parseNumber(cell, ',')) !== null;
+
 /** Whether trimmed `text` is an integer that a number would damage: "00420", or over 15 digits. */
 export function isCode(text) {
   return (text.length > 15 || text[0] === '0') && CODE_PATTERN.test(text);

@@ -9,8 +9,9 @@ import Button from '../Button';
 import Card from '../Card';
 import SwitchRow from '../SwitchRow';
 
-function describeFormat({ sourceType, delimiter, encoding }) {
-  const delimiterLabel = DELIMITER_OPTIONS.find(({ value }) => value === delimiter)?.label;
+function describeFormat({ sourceType, delimiter, encoding, columns }) {
+  const delimiterLabel =
+    columns.length > 1 && DELIMITER_OPTIONS.find(({ value }) => value === delimiter)?.label;
   const encodingLabel = ENCODING_OPTIONS.find(({ value }) => value === encoding)?.label ?? encoding;
   return [SOURCE_TYPES[sourceType].label, delimiterLabel && `${delimiterLabel}-separated`, encodingLabel]
     .filter(Boolean)

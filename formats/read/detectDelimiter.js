@@ -1,4 +1,4 @@
-import { parseNumber } from '../../analysis/values/numbers';
+import { isNumber } from '../../analysis/values/numbers';
 import { isFilledCell } from './workbookCells';
 
 // A tie goes to the earlier delimiter, because cell text holds the later ones more often.
@@ -8,8 +8,7 @@ const SAMPLE_CELL_COUNT = 20;
 // What a quoted field holds is no evidence for any delimiter.
 const QUOTED_FIELD_PATTERN = /(^|[\t;|,\n]) *"[^"]*(?:""[^"]*)*(?:"|$)/g;
 
-const holdsDelimiter = (cell) =>
-  /[\t;|,]/.test(cell) && (parseNumber(cell, ',') ?? parseNumber(cell)) === null;
+const holdsDelimiter = (cell) => /[\t;|,]/.test(cell) && !isNumber(cell);
 
 function countMostCommon(values) {
   const countsByValue = new Map();
@@ -28,11 +27,11 @@ function scoreDelimiter(lines, delimiter) {
   return splitRows.length + evenRowCount + cleanRows.length;
 }
 
-/** Whether `lines` are one column of numbers with decimal commas below a one-word header. */
-function isDecimalCommaColumn([header, ...lines]) {
+/** Whether the commas in `lines` belong to the numbers or the occasional sentences of a single column. */
+function isSingleColumn([header, ...lines], isCommaRare) {
   const commaLines = lines.filter((line) => line.includes(','));
-  const isHeader = header.trim() !== '' && !header.includes(',');
-  return isHeader && commaLines.length > 0 && commaLines.every((line) => parseNumber(line, ',') !== null);
+  if (header.trim() === '' || header.includes(',') || commaLines.length === 0) return false;
+  return commaLines.every((line) => isNumber(line) || (isCommaRare && !/,\S/.test(line)));
 }
 
 /** Returns the delimiter of the CSV file that starts with `text`, whose lines end in "\n". */
@@ -44,5 +43,5 @@ export function detectDelimiter(text) {
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(lines, delimiter));
   const bestScore = Math.max(...scores);
   const delimiter = bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : ',';
-  return delimiter === ',' && isDecimalCommaColumn(lines) ? ';' : delimiter;
+  return delimiter === ',' && isSingleColumn(lines, bestScore === 0) ? '\t' : delimiter;
 }

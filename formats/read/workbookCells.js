@@ -1,8 +1,7 @@
 // Both workbook readers produce the cells that `database/workbookRepository.js` describes. Text
 // files have only string cells.
-import { formatDateCell } from '../../analysis/values/dates';
 import { formatNumberCell } from '../../analysis/values/numbers';
-import { DAY_MS } from '../../utils/formatDate';
+import { DAY_MS, formatIsoDate } from '../../utils/formatDate';
 import { convertSerialToEpochMs, DATE_1904_OFFSET } from '../dateSerial';
 import { describeNumberFormat } from './numberFormats';
 
@@ -51,6 +50,7 @@ function formatTime(dayCount) {
 export function formatWorkbookCell(cell, decimalSeparator) {
   if (typeof cell === 'string') return cell;
   if (cell === null || cell === undefined) return '';
+  if (typeof cell === 'number' && decimalSeparator !== ',') return String(cell);
   if (typeof cell === 'boolean') return cell ? 'TRUE' : 'FALSE';
   if (cell.error) return cell.error;
   const number = describeNumberCell(cell);
@@ -60,5 +60,5 @@ export function formatWorkbookCell(cell, decimalSeparator) {
   if (kind === 'duration' || cell.value < 1) return formatTime(cell.value);
   const epochMs = convertSerialToEpochMs(cell.value);
   const midnightText = offsetText && epochMs % DAY_MS === 0 ? ' 00:00:00' : '';
-  return formatDateCell(epochMs, {}) + midnightText + offsetText;
+  return formatIsoDate(epochMs).replace('T', ' ') + midnightText + offsetText;
 }

@@ -75,6 +75,8 @@ describe('delimiters', () => {
   test.each([
     ['weight\n70\n71', [70, 71]],
     ['weight\n70,5\n71', [70.5, 71]],
+    ['people\n1,234\n12,345', [1234, 12_345]],
+    ['note\nyes, twice\nno\nno', ['yes, twice', 'no', 'no']],
     ['note\na;b\nc\nd', ['a;b', 'c', 'd']],
   ])('%j is one column', async (content, expected) => {
     expect((await importTable(content)).values).toEqual([expected]);
@@ -119,6 +121,9 @@ describe('headers', () => {
     ['years', 'Source,Census\nTown,2021,2022,2023\nUlm,1,2,3\nKiel,4,5,6', ['Town', '2021', '2022', '2023']],
     ['a preamble set apart', 'Account,Savings\nCurrency,EUR\n\nItem,Amount\nTea,4', ['Item', 'Amount']],
     ['a preamble above dates', 'Series,Oil\nKey,OIL1\nDate,Price\n2024-01-02,75', ['Date', 'Price']],
+    ['a preamble with numbers', 'Account,12345\nDate,Amount\n2024-01-02,75', ['Date', 'Amount']],
+    ['a blank row among text rows', 'name,note\nA,x\n\nB,y\nC,5\nD,z', ['name', 'note']],
+    ['comment lines', '# exported, version 2\n# 1 row\na,b\n1,2', ['a', 'b']],
     ['a units row', 'Heat,Speed\ncelsius,knots\n20,4', ['Heat', 'Speed']],
     ['text in the first data row', 'name,score\nA,absent\nB,5', ['name', 'score']],
   ])('with %s', async (_, content, expected) => {

@@ -7,7 +7,7 @@ import { getBatchRowCount } from '../rowBatches';
 import { checkRowCount, createDataRowTest, createTableProfiler } from './createTableProfiler';
 
 // An estimate this far above the limit is checked by counting, before anything is stored.
-const MAX_ESTIMATED_ROW_COUNT = 1.2 * MAX_ROW_COUNT;
+const MAX_ESTIMATED_ROW_COUNT = 1.5 * MAX_ROW_COUNT;
 
 /** Returns `formatCells(cells)`, which gives the text of each column of `layout` for a row of the source. */
 export function createCellFormatter({ columns, firstColumnIndex }, { sourceType }) {
