@@ -1,10 +1,9 @@
 import { createTotalsDetector } from '../../analysis/detection/createTotalsDetector';
 import { createRowParser } from '../../analysis/values';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
-import { yieldToEventLoop } from '../../utils/cancellation';
 import { MAX_ROW_COUNT } from '../../utils/limits';
-import { getBatchRowCount } from '../rowBatches';
 import { checkRowCount, createDataRowTest, createTableProfiler } from './createTableProfiler';
+import { forEachBatch } from './forEachBatch';
 
 // An estimate this far above the limit is checked by counting, before anything is stored.
 const MAX_ESTIMATED_ROW_COUNT = 1.5 * MAX_ROW_COUNT;
@@ -34,11 +33,11 @@ function getLayoutKey({ columns, firstColumnIndex }) {
 async function countRows(plan, signal) {
   const isDataRow = createDataRowTest(plan);
   let rowCount = 0;
-  for (const { rows } of plan.source.readBatches(plan.sheet.index)) {
+  const columnCount = plan.layout.columns.length;
+  await forEachBatch(plan.source, plan.sheet, { columnCount, signal }, ({ rows }) => {
     rowCount += rows.filter(isDataRow).length;
     checkRowCount(rowCount);
-    await yieldToEventLoop(signal);
-  }
+  });
 }
 
 /** Reads every row under `layout`, and profiles it too, which shows whether `layout` was right. */
@@ -46,7 +45,6 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
   const profiler = createTableProfiler(plan);
   const formatCells = createCellFormatter(layout, plan.source);
   const parseRow = createRowParser(layout.columns);
-  const batchRowCount = getBatchRowCount(layout.columns.length);
   const totals = createTotalsDetector(layout.columns);
   let rowCount = 0;
   let hasInvalidBytes = false;
@@ -60,18 +58,18 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
     return pairs;
   }
 
-  for (const batch of plan.source.readBatches(plan.sheet.index)) {
-    hasInvalidBytes ||= batch.hasInvalidBytes;
-    let offset = 0;
-    do {
-      const rows = profiler.addRows(batch.rows.slice(offset, offset + batchRowCount));
+  await forEachBatch(
+    plan.source,
+    plan.sheet,
+    { columnCount: layout.columns.length, signal },
+    async (batch) => {
+      const rows = profiler.addRows(batch.rows);
       if (rows.length > 0) await storeRows(rowCount, convertRows(rows));
       rowCount += rows.length;
-      offset += batchRowCount;
-      await yieldToEventLoop(signal);
-    } while (offset < batch.rows.length);
-    onProgress?.(batch.progress);
-  }
+      hasInvalidBytes = batch.hasInvalidBytes;
+      onProgress?.(batch.progress);
+    },
+  );
   return { profiler, hasInvalidBytes, totalsRowIndex: totals.endsWithTotalsRow() ? rowCount - 1 : null };
 }
 

@@ -2,8 +2,12 @@ import { saveColumns } from '../../database/columnRepository';
 import { deleteDataset, insertDataset, updateDataset } from '../../database/datasetRepository';
 import { saveRows } from '../../database/rowRepository';
 import { insertWorkbookRows, insertWorkbookSheet } from '../../database/workbookRepository';
-import { throwIfAborted, yieldToEventLoop } from '../../utils/cancellation';
+import { throwIfAborted } from '../../utils/cancellation';
+import { forEachBatch } from './forEachBatch';
 import { scanTable } from './scanTable';
+
+// The width of another sheet is not known beforehand, and only sizes its batches.
+const ASSUMED_COLUMN_COUNT = 50;
 
 const toRetainedRow = ({ index, cells }) => ({ index, cells });
 
@@ -19,12 +23,15 @@ async function retainWorkbook(database, datasetId, plan, layout, { signal, repor
       continue;
     }
     await insertWorkbookSheet(database, datasetId, sheet);
-    for (const { rows, progress } of source.readBatches(sheet.index)) {
-      if (rows.length > 0)
+    await forEachBatch(
+      source,
+      sheet,
+      { columnCount: ASSUMED_COLUMN_COUNT, signal },
+      async ({ rows, progress }) => {
         await insertWorkbookRows(database, datasetId, sheet.index, rows.map(toRetainedRow));
-      reportProgress(completedSize + sheet.size * progress);
-      await yieldToEventLoop(signal);
-    }
+        reportProgress(completedSize + sheet.size * progress);
+      },
+    );
     completedSize += sheet.size;
   }
 }
