@@ -5,13 +5,17 @@ import { createValueParser } from '../values';
 const IDENTIFIER_NAME_PATTERN =
   /(^|[^a-z])(id|no|nr|num|number|idx|code|key|sku|zip|postcode|phone|epoch|#)\.?$|^id[^a-z]|^((row )?index|rank|position|month|day|week|weekday|quarter|hour)$/i;
 const CAMEL_CASE_IDENTIFIER_PATTERN = /[a-z](Id|ID|No|Number|Code|Key)$/;
+// Drawn lottery numbers and serial numbers label things as ids do.
+const NUMBERED_LABEL_PATTERN = /^(ball|bola|boule|[eé]toile|star|number)[ _]?\d+$|\bball\b|n[uú]m[eé]ro/i;
 const YEAR_NAME_PATTERN = /(^|[^a-z])(year|yr|jahr|ann[eé]e|a[nñ]o)$/i;
 const MIN_SEQUENCE_LENGTH = 10;
 const MIN_FILLED_RATIO = 0.5;
 
 /** Whether the name of `column` marks its values as labels, such as ids, codes or month numbers. */
 export function hasIdentifierName({ name }) {
-  return IDENTIFIER_NAME_PATTERN.test(name) || CAMEL_CASE_IDENTIFIER_PATTERN.test(name);
+  return [IDENTIFIER_NAME_PATTERN, CAMEL_CASE_IDENTIFIER_PATTERN, NUMBERED_LABEL_PATTERN].some((pattern) =>
+    pattern.test(name),
+  );
 }
 
 // A row counter advances exactly as the row index does, up or down.

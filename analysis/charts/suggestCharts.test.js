@@ -63,11 +63,14 @@ test('a table with a column for each year ranks its latest filled year', async (
   expect((await listSuggestions(csv))[0]).toBe('ranking 2016');
 });
 
-test.each(['Order ID', 'customerId', 'Zip code', 'Rank', 'Year'])('%s is never the value', async (name) => {
-  const csv = buildCsv(`Town,${name}`, 40, (index) => [`Town ${index}`, 1950 + ((index * 17) % 61)]);
+test.each(['Order ID', 'customerId', 'Zip code', 'Rank', 'Year', 'Ball 1'])(
+  '%s is never the value',
+  async (name) => {
+    const csv = buildCsv(`Town,${name}`, 40, (index) => [`Town ${index}`, 1950 + ((index * 17) % 61)]);
 
-  expect((await listSuggestions(csv)).join()).not.toContain(name);
-});
+    expect((await listSuggestions(csv)).join()).not.toContain(name);
+  },
+);
 
 test('an unnamed row counter is never the value', async () => {
   const csv = buildCsv('Line,Town,Weight', 40, (index) => [index + 1, `Town ${index}`, (index * 17) % 61]);

@@ -8,6 +8,7 @@ import { findColumnByName, findMainValueColumn } from '../datasetProfile';
 export const MAX_SERIES_COUNT = 6;
 const MAX_READABLE_CATEGORY_COUNT = 12;
 const MIN_UNIQUE_RATIO = 0.9;
+const MIN_NAMED_RATIO = 0.7;
 const MAX_COMPARABLE_RATIO = 5;
 const TIME_OF_DAY_PATTERN = /^\d\d?[:.]\d\d([:.]\d\d)?( ?[ap]m)?$/i;
 
@@ -44,7 +45,9 @@ export function findCategoryColumn({ categoryColumns }, maxCount = MAX_READABLE_
 
 /** Returns the text column that names each row, or undefined. */
 export function findNameColumn({ textColumns }) {
-  const candidates = textColumns.filter((column) => isMostlyUnique(column) && isDescriptive(column));
+  const candidates = textColumns.filter(
+    (column) => column.filledRatio >= MIN_NAMED_RATIO && isMostlyUnique(column) && isDescriptive(column),
+  );
   return findColumnByName(candidates, /task|name|title|event/i) ?? candidates[0];
 }
 

@@ -2,14 +2,7 @@ import { formatCount } from '../../../utils/formatNumber';
 import { ALL_TYPES } from '../chartConfig';
 import { findColumnByName, findMainValueColumn } from '../datasetProfile';
 import { describeMissingValues } from '../notices';
-import {
-  AGGREGATE_CHOICES,
-  createPeriodOption,
-  EACH_ROW_CHOICE,
-  getColumnType,
-  isAdditive,
-} from './aggregates';
-import { buildBarTable } from './barModel';
+import { getColumnType, isAdditive } from './aggregates';
 import {
   findCategoryColumn,
   findNameColumn,
@@ -23,10 +16,9 @@ import {
 import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
 import { dropRowsWithoutX } from './grouping';
 import { aggregateSeries, buildLineModel } from './lineModel';
-import { buildLineTable } from './lineTable';
 import { buildMultipleBars } from './multipleBars';
-import { AUTO_CHOICE } from './periods';
 import { REBASE_OPTION } from './rebase';
+import { buildLineOrBarTable, COMBINING_OPTIONS, describeEmptyX } from './seriesChart';
 import { forEachSlice } from './slices';
 import { splitRows } from './splitRows';
 import { describeNoNumbers, measureValues } from './statistics';
@@ -90,8 +82,7 @@ async function buildChartModel({ config, fields }) {
     group?.values,
     ...valueFields.map(({ values }) => values),
   ]);
-  if (xValues.length === 0)
-    return { title, emptyMessage: `“${xField.column.name}” has no values. Choose another column.` };
+  if (xValues.length === 0) return { title, emptyMessage: describeEmptyX(xField.column) };
 
   const [groupValues, ...yArrays] = arrays;
   if (yArrays.every((values) => values.every((value) => value === null)))
@@ -162,17 +153,11 @@ export const multipleChart = defineChart({
     },
     { key: 'style', label: 'Draw as', defaultValue: 'lines', choices: BAR_STYLES, isAvailable: hasTextX },
     { ...REBASE_OPTION, isAvailable: (context) => !hasTextX(context) && context.config.style === 'lines' },
-    {
-      key: 'aggregate',
-      label: 'Combine rows',
-      defaultValue: 'auto',
-      choices: [AUTO_CHOICE, EACH_ROW_CHOICE, ...AGGREGATE_CHOICES],
-    },
-    createPeriodOption('xColumnId'),
+    ...COMBINING_OPTIONS,
   ],
   getSort: getXSort,
   mapColumns,
   suggestChart,
   buildChartModel,
-  buildTable: (model) => (model.form === 'bars' ? buildBarTable(model) : buildLineTable(model)),
+  buildTable: buildLineOrBarTable,
 });

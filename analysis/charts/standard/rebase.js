@@ -30,16 +30,23 @@ export function findCommonStart(seriesList) {
   return overlaps ? startX : undefined;
 }
 
+function describeSkippedLines(names) {
+  if (names.length === 0) return [];
+  const subject = names.length === 1 ? `“${names[0]}” is` : `${names.length} lines are`;
+  return [`${subject} left out. ${NO_BASE_MESSAGE}`];
+}
+
 /**
  * Scales each series so that its first value from `startX` on is 100. Returns `{ series, notices }`,
  * less the series whose base is not positive, for which a ratio means nothing.
  */
 export async function rebaseSeries(seriesList, startX) {
-  const result = { series: [], notices: [] };
+  const rebasedSeries = [];
+  const skippedNames = [];
   for (const series of seriesList) {
     const base = series.yValues[findFirstValueIndex(series, startX)];
     if (!(base > 0)) {
-      result.notices.push(`“${series.name}” is left out: only a line that starts above zero can be rebased.`);
+      skippedNames.push(series.name);
       continue;
     }
     const yValues = [];
@@ -49,7 +56,7 @@ export async function rebaseSeries(seriesList, startX) {
         yValues.push(value === null ? null : (value / base) * 100);
       }
     });
-    result.series.push({ ...series, yValues, valueFormat: REBASED_FORMAT });
+    rebasedSeries.push({ ...series, yValues, valueFormat: REBASED_FORMAT });
   }
-  return result;
+  return { series: rebasedSeries, notices: describeSkippedLines(skippedNames) };
 }

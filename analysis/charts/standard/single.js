@@ -1,19 +1,12 @@
 import { findMainValueColumn } from '../datasetProfile';
 import { describeMissingValues } from '../notices';
-import {
-  AGGREGATE_CHOICES,
-  createPeriodOption,
-  EACH_ROW_CHOICE,
-  getAggregateFormat,
-  resolveAggregate,
-} from './aggregates';
-import { buildBarModel, buildBarTable } from './barModel';
+import { getAggregateFormat, resolveAggregate } from './aggregates';
+import { buildBarModel } from './barModel';
 import { findNameColumn, findTimeColumn, findXColumn, isSchedule, listColumnIds } from './columnChoices';
 import { defineChart, getXSort, VALUE_ROLE, X_ROLE } from './defineChart';
 import { dropRowsWithoutX, groupRows } from './grouping';
 import { aggregateSeries, buildLineModel } from './lineModel';
-import { buildLineTable } from './lineTable';
-import { AUTO_CHOICE } from './periods';
+import { buildLineOrBarTable, COMBINING_OPTIONS, describeEmptyX } from './seriesChart';
 import { computeGroupStatistics, listAggregates, measureValues } from './statistics';
 
 async function buildLine(title, x, y, config) {
@@ -24,8 +17,7 @@ async function buildLine(title, x, y, config) {
     ...describeMissingValues(skippedCount, x.column),
     ...describeMissingValues(missingCount, y.column),
   ];
-  if (xValues.length === 0)
-    return { title, emptyMessage: `“${x.column.name}” has no values. Choose another column.` };
+  if (xValues.length === 0) return { title, emptyMessage: describeEmptyX(x.column) };
   return buildLineModel({
     title,
     xColumn: x.column,
@@ -78,15 +70,7 @@ export const singleChart = defineChart({
   description: 'One line or set of bars',
   icon: 'trending-up-outline',
   roles: [X_ROLE, VALUE_ROLE],
-  options: [
-    {
-      key: 'aggregate',
-      label: 'Combine rows',
-      defaultValue: 'auto',
-      choices: [AUTO_CHOICE, EACH_ROW_CHOICE, ...AGGREGATE_CHOICES],
-    },
-    createPeriodOption('xColumnId'),
-  ],
+  options: COMBINING_OPTIONS,
   getSort: getXSort,
   mapColumns: (profile) => ({
     xColumnId: findXColumn(profile).id,
@@ -94,5 +78,5 @@ export const singleChart = defineChart({
   }),
   suggestChart,
   buildChartModel,
-  buildTable: (model) => (model.form === 'bars' ? buildBarTable(model) : buildLineTable(model)),
+  buildTable: buildLineOrBarTable,
 });

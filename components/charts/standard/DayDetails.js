@@ -9,6 +9,7 @@ import { DAY_MS, formatDate, formatDay } from '../../../utils/formatDate';
 import { formatCount } from '../../../utils/formatNumber';
 import AppText from '../../AppText';
 import ChartReadout from '../ChartReadout';
+import DetailsBox from './DetailsBox';
 
 const MAX_LISTED_ROW_COUNT = 6;
 
@@ -29,7 +30,7 @@ const DayDetails = ({ model, day, onShowRows }) => {
     : [];
   const showRows = () => onShowRows({ conditions: [buildKeyCondition(model.dimension, day)] });
   return (
-    <View aria-live="polite" style={styles.details}>
+    <DetailsBox>
       <ChartReadout
         title={rowCount > 1 ? `${formatDay(day)} · ${formatCount(rowCount, 'row')}` : formatDay(day)}
         value={rowCount > 0 ? formatValue(getDayValue(model, day), model.valueFormat) : 'No rows'}
@@ -52,19 +53,11 @@ const DayDetails = ({ model, day, onShowRows }) => {
           {`and ${formatCount(rowCount - MAX_LISTED_ROW_COUNT, 'more row')}`}
         </AppText>
       )}
-    </View>
+    </DetailsBox>
   );
 };
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  details: {
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.sm,
