@@ -61,7 +61,7 @@ export function createValueParser({ type, format: { dateOrder, decimalSeparator 
 }
 
 /** Like `createValueParser`, but a date with `hasOffsets` gives `[writtenEpochMs, instantEpochMs]`. */
-export function createStoredValueParser(column) {
+function createStoredValueParser(column) {
   const { dateOrder, hasOffsets } = column.format;
   if (column.type === 'date' && hasOffsets) return (cell) => parseDateWithInstant(cell, dateOrder);
   return createValueParser(column);

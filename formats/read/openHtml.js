@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
 import { MAX_COLUMN_COUNT } from '../../utils/limits';
 import { createMemorySource } from './memorySource';
@@ -86,7 +86,7 @@ export async function openHtml(reader, options, signal) {
     }
     remainder = text.slice(endIndex);
     if (remainder.length > MAX_RECORD_LENGTH) break;
-    await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
   if (openTables.length > 0 || remainder.length > MAX_RECORD_LENGTH) {
     throw new AppError('DAMAGED_FILE', `HTML ends inside a tag or with ${openTables.length} open tables`);

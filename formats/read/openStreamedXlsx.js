@@ -1,10 +1,10 @@
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { readXlsxSheet } from './xlsxSheet';
 import { readXlsxWorkbook } from './xlsxWorkbook';
 
 async function hasRows(batches, signal) {
   for (const { rows } of batches) {
-    await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
     if (rows.length > 0) return true;
   }
   return false;

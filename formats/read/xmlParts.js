@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
 import { createTextDecoder } from './textSlices';
 import { removeNulCharacters } from './workbookCells';
@@ -89,9 +89,9 @@ export async function visitElements(archive, path, signal, handleElement) {
     throw createDamageError(`${path} is not well-formed: ${error.message}`, error);
   });
   // saxen misreads a tag that is cut inside an attribute holding ">", so it receives whole tags.
-  for (const { xml, progress } of readXmlSlices(archive, path)) {
+  for (const { xml } of readXmlSlices(archive, path)) {
     parser.write(xml);
-    if (progress < 1) await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
   parser.end();
 }

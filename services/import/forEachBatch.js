@@ -1,8 +1,5 @@
-import { throwIfAborted, yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { getBatchRowCount } from '../rowBatches';
-
-// A timer can take a whole frame on a phone, so several short slices share one.
-const MAX_WORK_MS = 10;
 
 /**
  * Awaits `handleBatch({ rows, progress, hasInvalidBytes })` for the rows of a sheet, regrouped so that
@@ -13,22 +10,13 @@ export async function forEachBatch(source, sheet, { columnCount, signal }, handl
   const batchRowCount = getBatchRowCount(2 * columnCount);
   let rows = [];
   let hasInvalidBytes = false;
-  let workStartMs = Date.now();
-
-  async function yieldIfDue() {
-    throwIfAborted(signal);
-    if (Date.now() - workStartMs < MAX_WORK_MS) return;
-    await yieldToEventLoop(signal);
-    workStartMs = Date.now();
-  }
-
   for (const slice of source.readBatches(sheet.index)) {
     rows = rows.concat(slice.rows);
     hasInvalidBytes ||= slice.hasInvalidBytes;
-    await yieldIfDue();
+    await yieldIfDue(signal);
     while (rows.length >= batchRowCount) {
       await handleBatch({ rows: rows.splice(0, batchRowCount), progress: slice.progress, hasInvalidBytes });
-      await yieldIfDue();
+      await yieldIfDue(signal);
     }
   }
   await handleBatch({ rows, progress: 1, hasInvalidBytes });

@@ -1,7 +1,7 @@
 import { findHeaderRow } from '../../analysis/detection/findHeaderRow';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
-import { yieldToEventLoop } from '../../utils/cancellation';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { createTableProfiler } from './createTableProfiler';
 
 // The sample ends once it has both, which keeps the preview of any file quick.
@@ -34,7 +34,7 @@ async function readSample(source, sheet, signal) {
       sample.rows.push(row);
       cellCount += row.cells.length;
     }
-    await yieldToEventLoop(signal);
+    await yieldIfDue(signal);
   }
   return sample;
 }
