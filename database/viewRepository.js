@@ -57,6 +57,7 @@ export function listViewValues(executor, dataset, view, column, indexRange) {
 }
 
 /** Like `listViewValues`, for the trimmed text of `column`. */
-export function listViewCells(executor, dataset, view, column, indexRange) {
-  return readSlice(executor, dataset, view, `trim(coalesce(${getCellSql(column)}, ''))`, indexRange);
+export async function listViewCells(executor, dataset, view, column, indexRange) {
+  const cells = await readSlice(executor, dataset, view, getCellSql(column), indexRange);
+  return cells.map((cell) => cell?.trim() ?? '');
 }

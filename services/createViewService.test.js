@@ -14,6 +14,11 @@ test('column values keep every digit of a double', async () => {
   expect(await services.views.loadColumnValues(dataset, {}, column)).toEqual(values);
 });
 
+test('column cells lose the same whitespace as parsed values do', async () => {
+  const { services, dataset, column } = await openColumn('text', ['Paris\u00a0', '\tParis', '[1]']);
+  expect(await services.views.loadColumnCells(dataset, {}, column)).toEqual(['Paris', 'Paris', '[1]']);
+});
+
 test('a sorted column of several slices is aligned with its row indexes', async () => {
   const cells = Array.from({ length: 60_000 }, (_, index) => String((index * 7_919) % 1_000));
   const { services, dataset, column } = await openColumn('number', cells);
