@@ -142,11 +142,15 @@ export function buildReplayScene(model, size, latestIndex) {
   const indexes = range(firstDrawnIndex, lastDrawnIndex + 1);
   const candles = showsCandles ? buildCandles(series, firstDrawnIndex, lastDrawnIndex).candles : null;
   const padding = showsCandles ? 0.5 : 0;
+  const calendarTicks = listIndexTicks(series.dates, firstDrawnIndex, lastDrawnIndex).filter(({ value }) =>
+    isVisible(value),
+  );
+  // Until a calendar boundary is in view, the first point names its day.
+  const ticks =
+    calendarTicks.length > 0 ? calendarTicks : listIndexTicks(series.dates, firstIndex, firstIndex);
   const xAxis = {
     domain: [firstDrawnIndex - padding, firstDrawnIndex + windowSize - 1 + padding],
-    ticks: listIndexTicks(series.dates, firstDrawnIndex, lastDrawnIndex)
-      .filter(({ value }) => isVisible(value))
-      .map(({ value, label }) => ({ value: value - scrollCount, label })),
+    ticks: ticks.map(({ value, label }) => ({ value: value - scrollCount, label })),
   };
   const visibleCandles = candles?.filter(({ lastIndex }) => isVisible(lastIndex));
   // An axis that ends on round values seldom changes, so the marks seldom need drawing again.

@@ -71,6 +71,15 @@ test('a replay labels no future date', () => {
   expect(xAxis.ticks.map(({ label }) => label)).toEqual(['Jan 2020']);
 });
 
+test('a replay labels its first day until it reaches a calendar boundary', () => {
+  const model = createModel(createWave(400));
+  model.series.dates = model.series.dates.map((date) => date + 14 * DAY_MS);
+
+  const { xAxis } = buildReplayScene(model, SIZE, 10).layout;
+
+  expect(xAxis.ticks.map(({ label }) => label)).toEqual(['15 Jan 2020']);
+});
+
 test('a missing price breaks the line', () => {
   const model = createModel([1, 2, 3, 4], { gapIndexes: [2] });
 
