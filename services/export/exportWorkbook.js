@@ -1,3 +1,4 @@
+import { isCode } from '../../analysis/values/numbers';
 import { listWorkbookRowsFrom, listWorkbookSheets } from '../../database/workbookRepository';
 import { convertTableToSheetRows, writeWorkbook } from '../../formats/write/workbooks/writeWorkbook';
 import { yieldIfDue } from '../../utils/yieldIfDue';
@@ -37,11 +38,23 @@ async function listSheets(database, dataset) {
   return [{ index: 0, name, visibility: 'visible', tableRowIndex: 0, tableColumnIndex: 0 }];
 }
 
+// Beside a code such as "00420", "73001" is a code too.
+async function markCodeColumns(table, signal) {
+  const columns = table.columns.map((column) => ({ ...column, hasCodes: false }));
+  const textColumns = columns.filter(({ type }) => type === 'text');
+  for await (const rows of table.readRowBatches({ signal })) {
+    for (const column of textColumns) column.hasCodes ||= rows.some((cells) => isCode(cells[column.index]));
+  }
+  return columns;
+}
+
 /** Writes the dataset back into the workbook that it came from, with the values that the import retained. */
-export function exportWorkbook({ database, services }, { datasetId, format }, { output }) {
+export function exportWorkbook({ database, services }, { datasetId, format }, { output, signal }) {
   return database.holdWrites(async () => {
     const dataset = await services.datasets.getDataset(datasetId);
     const table = await openTable(services, { datasetId });
+    const isFromWorkbook = ['xlsx', 'xls'].includes(dataset.sourceType);
+    const columns = isFromWorkbook ? await markCodeColumns(table, signal) : table.columns;
 
     const createSheet = ({ index, name, visibility, tableRowIndex, tableColumnIndex }) => ({
       name,
@@ -50,12 +63,12 @@ export function exportWorkbook({ database, services }, { datasetId, format }, { 
         yield* readRetainedRows(database, datasetId, index, options.signal);
         if (tableRowIndex === null) return;
         yield* convertTableToSheetRows({
-          columns: table.columns,
+          columns,
           rowBatches: table.readRowBatches(options),
           hasHeader: dataset.hasHeader,
           rowIndex: tableRowIndex,
           columnIndex: tableColumnIndex,
-          isFromWorkbook: ['xlsx', 'xls'].includes(dataset.sourceType),
+          isFromWorkbook,
         });
       },
     });

@@ -114,3 +114,23 @@ test('the times, booleans and errors of the edited sheet keep their types', asyn
 
   expect(workbook.Sheets.Shifts['!data'][1]).toMatchObject(cells);
 });
+
+test.each([
+  [
+    'numbers and dates in a text column keep their types',
+    ['pending', 'lost', 9, -0.25, DATE_CELL],
+    ['pending', 'lost', 9, -0.25, 45_474],
+  ],
+  ['digits in a column of codes stay text', ['00420', '73001'], ['00420', '73001']],
+])('%s', async (_, cells, expected) => {
+  const context = await openTestServices();
+  const dataset = await importContent(
+    context,
+    'mixed.xlsx',
+    createWorkbook({ Mixed: [['value'], ...cells.map((cell) => [cell])] }),
+  );
+
+  const { workbook } = await saveWorkbook(context, dataset);
+
+  expect(listSheetValues(workbook).slice(1).flat()).toEqual(expected);
+});
