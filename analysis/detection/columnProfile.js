@@ -8,7 +8,8 @@ export const MIN_MATCH_RATIO = 0.9;
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 // With more text cells than this, no dataset has enough rows to reach `MIN_MATCH_RATIO`.
 const MAX_TEXT_COUNT = Math.ceil(MAX_ROW_COUNT * (1 - MIN_MATCH_RATIO));
-const DIGIT_PATTERN = /[\d０-９]/;
+// Most text fails this quick test. The dash is the zero of an accounting format.
+const DIGIT_PATTERN = /[\d０-９-]/;
 const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
 
 /**

@@ -11,17 +11,27 @@ const OTHER_LABEL_PATTERN =
 const isTotalLabel = (cell) => LATIN_LABEL_PATTERN.test(cell) || OTHER_LABEL_PATTERN.test(cell);
 
 /**
- * Follows a table's rows to tell whether the last one totals those above it. `addRows` takes the
+ * Follows a table's rows to tell whether the last one with a number totals those above it; notes may
+ * follow it. `addRows` takes the
  * source's rows, whose `sumColumnIndexes` list their SUM formulas, and their `[cells, values]` pairs.
  */
 export function createTotalsDetector(columns) {
   const sumsByIndex = new Map(columns.filter(({ type }) => type === 'number').map(({ index }) => [index, 0]));
+  const numberIndexes = [...sumsByIndex.keys()];
+  let rowCount = 0;
+  // The last rows with a number, as `{ rowIndex, cells, values, sumColumnIndexes }`.
   let lastRows = [];
-  let lastPair;
 
   function addRows(rows, pairs) {
-    lastRows = [...lastRows, ...rows.slice(-MIN_ROW_COUNT)].slice(-MIN_ROW_COUNT);
-    lastPair = pairs[pairs.length - 1];
+    const newRows = [];
+    for (let position = pairs.length - 1; position >= 0 && newRows.length < MIN_ROW_COUNT; position -= 1) {
+      const [cells, values] = pairs[position];
+      if (numberIndexes.every((index) => values[index] === null)) continue;
+      const { sumColumnIndexes = [] } = rows[position];
+      newRows.unshift({ rowIndex: rowCount + position, cells, values, sumColumnIndexes });
+    }
+    lastRows = [...lastRows, ...newRows].slice(-MIN_ROW_COUNT);
+    rowCount += pairs.length;
     sumsByIndex.forEach((previousSum, index) => {
       let sum = previousSum;
       for (let position = 0; position < pairs.length; position += 1) sum += pairs[position][1][index];
@@ -35,14 +45,13 @@ export function createTotalsDetector(columns) {
     return Math.abs(sumAbove - value) <= SUM_TOLERANCE + Math.abs(value) * RELATIVE_TOLERANCE;
   }
 
-  function endsWithTotalsRow() {
-    if (lastRows.length < MIN_ROW_COUNT) return false;
-    const [previousIndexes, lastIndexes] = lastRows.slice(-2).map((row) => row.sumColumnIndexes ?? []);
+  function findTotalsRowIndex() {
+    if (lastRows.length < MIN_ROW_COUNT) return null;
+    const [previousRow, { rowIndex, cells, values, sumColumnIndexes }] = lastRows.slice(-2);
     // A column that has the formula in every row sums across, or keeps a running total.
-    if (lastIndexes.some((index) => !previousIndexes.includes(index))) return true;
-    const [cells, values] = lastPair;
-    return cells.some(isTotalLabel) && values.some(equalsSumAbove);
+    const hasSumFormula = sumColumnIndexes.some((index) => !previousRow.sumColumnIndexes.includes(index));
+    return hasSumFormula || (cells.some(isTotalLabel) && values.some(equalsSumAbove)) ? rowIndex : null;
   }
 
-  return { addRows, endsWithTotalsRow };
+  return { addRows, findTotalsRowIndex };
 }

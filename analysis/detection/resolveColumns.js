@@ -70,11 +70,15 @@ function chooseDefaultSeparator(entries, { decimalSeparator, delimiter }) {
 
 /** Chooses the order of columns that fit several: as in another column, or else as in the region. */
 function chooseDefaultOrder(entries, { dateOrder, regionCode }) {
-  const decidedOrders = entries
+  const profiles = entries
     .filter(({ type, profile }) => type === 'date' && profile.dateStyle?.order === null)
-    .map(({ profile }) => listDateOrders(profile))
-    .find((orders) => orders.length === 1);
-  return dateOrder ?? decidedOrders?.[0] ?? (MONTH_FIRST_REGIONS.has(regionCode) ? 'mdy' : 'dmy');
+    .map(({ profile }) => profile);
+  const decidedOrders = profiles.map(listDateOrders).find((orders) => orders.length === 1);
+  // No region writes the month first with points.
+  const hasPoints = profiles.some(({ dateStyle }) => dateStyle.separator === '.');
+  return (
+    dateOrder ?? decidedOrders?.[0] ?? (MONTH_FIRST_REGIONS.has(regionCode) && !hasPoints ? 'mdy' : 'dmy')
+  );
 }
 
 function resolveFormat({ type, profile, override }, defaultSeparator, defaultOrder) {

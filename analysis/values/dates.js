@@ -13,6 +13,8 @@ const MONTHS_BY_NAME = new Map([
 ]);
 
 const NUMERIC_PATTERN = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})(\D.*)?$/;
+// As in Hungary, Korea, Japan and China.
+const SUFFIXED_PATTERN = /^(\d{4})[.年년] ?(\d\d?)[.月월] ?(\d\d?)[.日일](\s.*)?$/;
 const YEAR_MONTH_PATTERN = /^(\d{4})([-/])(\d\d)$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const DAY_FIRST_PATTERN = /^(\d{1,4})(?:st|nd|rd|th|\.)?([-/ ]?)([a-z]{3,9})[.,]?[-/ ]?(\d{1,4})(\D.*)?$/i;
@@ -31,7 +33,8 @@ function parseTime(text) {
   const writtenHour = +match[1];
   const minute = +match[2];
   const second = +(match[3] ?? 0);
-  if (writtenHour > (meridiem ? 12 : 23) || minute > 59 || second > 59) return null;
+  const isEndOfDay = writtenHour === 24 && minute === 0 && second === 0;
+  if ((writtenHour > (meridiem ? 12 : 23) && !isEndOfDay) || minute > 59 || second > 59) return null;
   const hour = meridiem ? (writtenHour % 12) + ('Pp'.includes(meridiem) ? 12 : 0) : writtenHour;
   const millisecond = match[4] ? +match[4].padEnd(3, '0').slice(0, 3) : 0;
   const timeMs = (hour * 60 + minute) * MINUTE_MS + second * 1000 + millisecond;
@@ -51,8 +54,8 @@ function splitNamedDate(text) {
   const month = match && MONTHS_BY_NAME.get(match[dayFirst ? 3 : 1].toLowerCase());
   if (!month) return null;
   const [, first, separator, day, last, timeText] = match;
-  // "May 12" is a label or a day without a year.
-  if (!dayFirst && !day && last.length < 4) return null;
+  // "May 12" is a label or a day without a year, but "May-12" is how Excel writes a month.
+  if (!dayFirst && !day && last.length < 4 && separator !== '-') return null;
   const parts = dayFirst
     ? createParts(first, String(month), last, separator, first.length > 2 ? 'ymd' : 'dmy', timeText)
     : createParts(String(month), day ?? '1', last, separator, 'mdy', timeText);
@@ -64,6 +67,8 @@ function splitNamedDate(text) {
  * text itself fixes it, by a leading four-digit year or a month name.
  */
 export function splitDate(text) {
+  const suffixed = SUFFIXED_PATTERN.exec(text);
+  if (suffixed) return createParts(suffixed[1], suffixed[2], suffixed[3], '-', 'ymd', suffixed[4]);
   const match = NUMERIC_PATTERN.exec(text);
   if (match) {
     return createParts(match[1], match[3], match[4], match[2], match[1].length > 2 ? 'ymd' : null, match[5]);

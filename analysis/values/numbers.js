@@ -1,10 +1,10 @@
 const CURRENCY_CODES =
   'USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|HKD|SGD|INR|BRL|MXN|SEK|NOK|DKK|PLN|CZK|HUF|RUB|TRY|ZAR|KRW';
-const CURRENCY = `[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫₱₴₦฿₿]|${CURRENCY_CODES}|kr\\.?|zł|Kč|Ft|Rs\\.?|Rp`;
+const CURRENCY = `[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫₱₴₦฿₿円元원]|${CURRENCY_CODES}|kr\\.?|zł|Kč|Ft|Rs\\.?|Rp|Fr\\.`;
 const SIGN = '[-+−–]';
 const NUMBER_PATTERN = new RegExp(
   `^(${SIGN})?\\s?(?:(${CURRENCY})\\s*)?(${SIGN}|\\()?([.,]?\\d(?:[\\d.,'’\\s]*\\d)?\\.?)(?:[eE]([-+]?\\d+))?` +
-    `\\s?([kKMB%])?(\\))?\\s?(${CURRENCY})?(-)?$`,
+    `\\s?([kKMB%])?(\\))?\\s*(${CURRENCY})?(-)?$`,
 );
 // Groups have three digits, or two before the last in the Indian style.
 const DIGITS_PATTERNS = {
@@ -12,7 +12,9 @@ const DIGITS_PATTERNS = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
 };
 const EXPONENTS_BY_SUFFIX = { k: 3, K: 3, M: 6, B: 9, '%': -2 };
-const CODE_PATTERN = /^(?:0\d{2,}|-?\d{16,})$/;
+const CODE_PATTERN = /^(?:0\d{2,}|\+\d{10,}|-?\d{16,})$/;
+// Excel's accounting format writes zero as a dash beside the currency.
+const ACCOUNTING_ZERO_PATTERN = new RegExp(`^(?:(?:${CURRENCY})\\s*-|-\\s*(?:${CURRENCY}))$`);
 const FULL_WIDTH_DIGIT_PATTERN = /[０-９]/;
 // Up to this many digits, dividing an integer by a power of ten rounds as `Number` does.
 const MAX_EXACT_DIGIT_COUNT = 15;
@@ -25,6 +27,7 @@ const [MINUS, POINT, ZERO] = ['-', '.', '0'].map((character) => character.charCo
 export function splitNumber(text) {
   const isParenthesized = text[0] === '(' && text.endsWith(')');
   const match = NUMBER_PATTERN.exec(isParenthesized ? text.slice(1, -1).trim() : text);
+  if (!match && ACCOUNTING_ZERO_PATTERN.test(text)) return splitNumber(text.replace('-', '0'));
   if (!match) return FULL_WIDTH_DIGIT_PATTERN.test(text) ? splitNumber(text.normalize('NFKC')) : null;
   const innerSign = match[3];
   if ((innerSign === '(') !== (match[7] === ')')) return null;
@@ -84,9 +87,9 @@ export function parseNumber(cell, decimalSeparator = '.') {
 /** Whether `cell` is a number under either decimal separator. */
 export const isNumber = (cell) => (parseNumber(cell, '.') ?? parseNumber(cell, ',')) !== null;
 
-/** Whether trimmed `text` is an integer that a number would damage: "00420", or over 15 digits. */
+/** Whether trimmed `text` is an integer that a number would damage: "00420", a phone number, or over 15 digits. */
 export function isCode(text) {
-  return (text.length > 15 || text[0] === '0') && CODE_PATTERN.test(text);
+  return (text.length > 15 || text[0] === '0' || text[0] === '+') && CODE_PATTERN.test(text);
 }
 
 /** Returns the digits of `value` times 100. Moving the decimal point adds no rounding error. */

@@ -10,6 +10,9 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t|]*\n/i;
 // "\r\r\n" comes from writing "\r\n" to a file in text mode on Windows.
 const normalizeLineEnds = (text) => (text.includes('\r') ? text.replace(/\r\r?\n|\r/g, '\n') : text);
 
+// Exports write a code as `="00420"` so that a spreadsheet keeps its zeros.
+const unwrapText = (cell) => cell.replace(/^="([^"]*)"$/, '$1');
+
 const countLineEnds = (text) => text.split('\n').length - 1;
 
 function createQuoteError({ error, text }, firstLineNumber) {
@@ -62,8 +65,9 @@ function* readCsvBatches(reader, { delimiter, hasSeparatorLine, ...textOptions }
     }
 
     const rows = [];
+    const hasWrappedText = result.text.includes('="');
     for (let position = 0; position < result.rows.length; position += 1, rowIndex += 1) {
-      const cells = result.rows[position];
+      const cells = hasWrappedText ? result.rows[position].map(unwrapText) : result.rows[position];
       if (rowIndex >= 0 && cells.some(isFilledCell)) rows.push({ index: rowIndex, cells });
     }
     yield { ...slice, rows };

@@ -6,6 +6,8 @@ describe('types', () => {
     ['visitors\n1987\n20415\n310112', 'number'],
     ['postcode\n00420\n73001', 'text'],
     ['order\n9007199254740993\n9007199254740992', 'text'],
+    ['phone\n+15550100123', 'text'],
+    ['amount\n$12.00\n $-   ', 'number'],
     ['ball\n02\n11', 'number'],
     ['rate\nN/A\n.\n-\n1.5', 'number'],
     ['rate\nN/A\nnull', 'text'],
@@ -101,6 +103,10 @@ describe('date order', () => {
     ['GB', Date.UTC(2023, 4, 4)],
   ])('is preselected from region %s where both fit', async (regionCode, expected) => {
     expect((await importTable('day\n04/05/2023', {}, { regionCode })).values).toEqual([[expected]]);
+  });
+
+  test('is day first for dates with points, in any region', async () => {
+    expect((await importTable('day\n04.05.2023')).values).toEqual([[Date.UTC(2023, 4, 4)]]);
   });
 
   test('is preselected from another date column', async () => {

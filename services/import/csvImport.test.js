@@ -105,6 +105,10 @@ describe('quotes', () => {
     await expect(importTable(content)).rejects.toMatchObject({ parameters: { lineNumber: 40_002 } });
   });
 
+  test('a code that is wrapped for a spreadsheet is unwrapped', async () => {
+    expect((await importTable('code\n="00420"')).rows).toEqual([['00420']]);
+  });
+
   test('a field that starts with a quoted phrase keeps its quotes', async () => {
     expect((await importTable('card,n\n"Ace" of spades,1\n"Two",2')).rows).toEqual([
       ['"Ace" of spades', '1'],
@@ -154,6 +158,12 @@ describe('ragged rows', () => {
 });
 
 describe('totals row', () => {
+  test('may be followed by notes', async () => {
+    expect((await importTable('item,cost\ntea,1\njam,2\nTotal,3\n\nPrices include tax')).totalsRowIndex).toBe(
+      2,
+    );
+  });
+
   test.each(['Total', 'Gesamtsumme', 'Итого', '合計'])(
     'a last row labelled %s that equals the sum',
     async (label) => {

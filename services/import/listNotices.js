@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/formatNumber';
+import { formatCount, formatInteger } from '../../utils/formatNumber';
 
 /** Returns the texts that tell the user what the import did to the file. */
 export function listNotices({ titleRows, options }, layout) {
@@ -10,6 +10,7 @@ export function listNotices({ titleRows, options }, layout) {
     extraColumnCount > 0 && `Added ${formatCount(extraColumnCount, 'column')} for cells beyond the header.`,
     hasInvalidBytes &&
       'Some characters could not be read and show as \uFFFD. Another text encoding may fix this.',
-    totalsRowIndex !== null && 'The last row holds totals, so charts leave it out.',
+    totalsRowIndex !== null &&
+      `Row ${formatInteger(totalsRowIndex + 1)} holds totals, so charts leave it out.`,
   ].filter(Boolean);
 }

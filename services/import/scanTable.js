@@ -70,7 +70,7 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
       onProgress?.(batch.progress);
     },
   );
-  return { profiler, hasInvalidBytes, totalsRowIndex: totals.endsWithTotalsRow() ? rowCount - 1 : null };
+  return { profiler, hasInvalidBytes, totalsRowIndex: totals.findTotalsRowIndex() };
 }
 
 /** Asks the questions that the preview did not raise, and returns the options with their answers. */
