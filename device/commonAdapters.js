@@ -13,7 +13,9 @@ preventAutoHideAsync();
 
 /** The adapters whose libraries work both on a phone and in a browser. */
 export const commonAdapters = {
-  openConnection: () => openDatabaseAsync('plotsheet.db'),
+  // The app mounts again when Android recreates its activity. A shared connection would then be
+  // closed as soon as the first mount's object is garbage-collected.
+  openConnection: () => openDatabaseAsync('plotsheet.db', { useNewConnection: true }),
   settingsStorage: AsyncStorage,
   createId: randomUUID,
   getRegionCode: () => getLocales()[0].regionCode,
