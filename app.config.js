@@ -14,6 +14,7 @@ function createConfig(assetDirectory) {
     // The full-screen chart lifts this lock while it is open.
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: '#7C3AED',
     icon: `${assetDirectory}/icon.png`,
     ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, requireFullScreen: true },
     android: {
@@ -41,6 +42,8 @@ function createConfig(assetDirectory) {
           dark: { backgroundColor: '#111827' },
         },
       ],
+      // The interface is in English, and the grid and the charts position by physical left and right.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],

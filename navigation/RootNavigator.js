@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import OverlayHost from '../components/OverlayHost';
@@ -47,6 +48,8 @@ const RootNavigator = () => {
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
+    // By default the stack drops the back swipe together with the animation.
+    gestureEnabled: Platform.OS === 'ios',
     ...(useReducedMotion() && { animation: 'none' }),
   };
   return (

@@ -3,4 +3,5 @@ export const OVERLAY_ROUTE_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'none',
   cardOverlayEnabled: false,
+  gestureEnabled: false,
 };
