@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -21,9 +22,13 @@ const Banner = ({ tone = 'info', message, actionLabel, onAction }) => {
     <View style={[styles.banner, styles[tone]]}>
       <Icon name={icon} color={iconColor} />
       <View style={styles.content}>
-        <AppText variant="detail" color={textColor} role={tone === 'error' ? 'alert' : undefined}>
-          {message}
-        </AppText>
+        {tone === 'error' ? (
+          <AlertText variant="detail" message={message} />
+        ) : (
+          <AppText variant="detail" color={textColor}>
+            {message}
+          </AppText>
+        )}
         {onAction && (
           <Touchable onPress={onAction} style={styles.action}>
             <AppText variant="labelStrong" color={tone === 'info' ? 'primary' : textColor}>

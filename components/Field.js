@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, selectStyles } from '../theme';
+import AlertText from './AlertText';
 import AppText from './AppText';
 
 /** The frame of a form field: the label above a bordered box, and the error or hint below. */
@@ -14,11 +15,7 @@ const Field = ({ label, hint, error, isInvalid, isFocused, children }) => {
       <View style={selectStyles(styles, 'box', { focused: isFocused, invalid: error || isInvalid })}>
         {children}
       </View>
-      {error ? (
-        <AppText variant="caption" color="errorText" role="alert">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText message={error} /> : null}
       {hint && !error ? (
         <AppText variant="caption" color="secondaryText">
           {hint}

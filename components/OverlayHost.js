@@ -19,13 +19,20 @@ const OverlayHost = ({ children }) => {
     });
   }, []);
 
+  // `aria-hidden` decides whether a view is flattened. Without `collapsable={false}`, each change
+  // would move the whole app to another native parent, which resets focus and touches.
   return (
     <OverlayContext value={setOverlay}>
-      <View style={styles.app} aria-hidden={elementsById.size > 0}>
+      <View collapsable={false} style={styles.app} aria-hidden={elementsById.size > 0}>
         {children}
       </View>
       {[...elementsById].map(([id, element], index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < elementsById.size - 1}>
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < elementsById.size - 1}
+        >
           {element}
         </View>
       ))}

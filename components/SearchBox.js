@@ -1,22 +1,19 @@
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createThemedStyles, useTheme } from '../theme';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { createThemedStyles } from '../theme';
+import BaseTextInput from './BaseTextInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
 const SearchBox = ({ label, value, onChangeText }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View style={styles.box}>
       <Icon name="search" />
-      <TextInput
+      <BaseTextInput
         role="searchbox"
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
-        placeholderTextColor={colors.secondaryText}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
@@ -37,7 +34,7 @@ const SearchBox = ({ label, value, onChangeText }) => {
   );
 };
 
-const useStyles = createThemedStyles(({ colors, fonts, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,17 +44,7 @@ const useStyles = createThemedStyles(({ colors, fonts, radii, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 46,
-    paddingHorizontal: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { paddingHorizontal: spacing.md },
 }));
 
 export default SearchBox;

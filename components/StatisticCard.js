@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.tint,
   },
-  value: { lineHeight: 26 },
+  value: { minHeight: 26 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flex: 1 },
 }));

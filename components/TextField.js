@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createThemedStyles, useTheme } from '../theme';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import BaseTextInput from './BaseTextInput';
 import Field from './Field';
 
 /** `trailing` is an element inside the box, such as an `IconButton`. Other props go to `TextInput`. */
 const TextField = ({ label, hint, error, isInvalid, trailing, onBlur, ...inputProps }) => {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(event) {
@@ -18,10 +16,8 @@ const TextField = ({ label, hint, error, isInvalid, trailing, onBlur, ...inputPr
 
   return (
     <Field label={label} hint={hint} error={error} isInvalid={isInvalid} isFocused={isFocused}>
-      <TextInput
+      <BaseTextInput
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.secondaryText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={styles.input}
@@ -32,19 +28,8 @@ const TextField = ({ label, hint, error, isInvalid, trailing, onBlur, ...inputPr
   );
 };
 
-const useStyles = createThemedStyles(({ colors, fonts, spacing }) => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 46,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-}));
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
 
 export default TextField;

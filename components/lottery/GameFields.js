@@ -5,6 +5,7 @@ import { findPreset } from '../../analysis/lottery/game';
 import { formatOdds, getJackpotOdds } from '../../analysis/lottery/odds';
 import { LOTTERY_PRESETS } from '../../data/lotteryPresets';
 import { spacing } from '../../theme/tokens';
+import AlertText from '../AlertText';
 import AppText from '../AppText';
 import Card from '../Card';
 import Chip from '../Chip';
@@ -26,11 +27,7 @@ const GameFields = ({ form, onChange }) => {
   const { game, errors } = parseGameForm(form);
   const selectedPreset = game && findPreset(game);
 
-  const renderError = (message) => (
-    <AppText key={message} variant="caption" color="errorText" role="alert">
-      {message}
-    </AppText>
-  );
+  const renderError = (message) => <AlertText key={message} message={message} />;
 
   // A third of the width is too narrow for a message, so the messages go below the row.
   function renderPoolFields(poolKey, poolName, suffixes) {
