@@ -12,6 +12,31 @@ export function getRoleColumns(role, config, columns) {
     .filter((column) => column && role.accepts.includes(column.type));
 }
 
+/** Returns the ids that `config` assigns to `role` and whose column is gone or has a type that the role refuses. */
+export function listUnusableColumnIds(role, config, columns) {
+  const usableIds = getRoleColumns(role, config, columns).map(({ id }) => id);
+  return [config[role.key] ?? []]
+    .flat()
+    .slice(0, role.maxCount ?? 1)
+    .filter((columnId) => !usableIds.includes(columnId));
+}
+
+/**
+ * Returns the user's text for the first column of `config` that has become unusable, or null. Drawing
+ * without it would turn a sum into a count of rows, or merge groups, under the same title.
+ */
+export function describeUnusableColumn(definition, config, columns) {
+  for (const role of definition.roles) {
+    const [columnId] = listUnusableColumnIds(role, config, columns);
+    if (columnId === undefined) continue;
+    const column = columns.find(({ id }) => id === columnId);
+    return column
+      ? `“${column.name}” is now a ${TYPE_NOUNS[column.type]} column. Change its type back, or choose another column for “${role.label}”.`
+      : `The dataset no longer has the column for “${role.label}”. Choose another.`;
+  }
+  return null;
+}
+
 /** Returns `config` with the default of each option that it lacks. */
 export function applyOptionDefaults(definition, config) {
   const defaults = Object.fromEntries(definition.options.map(({ key, defaultValue }) => [key, defaultValue]));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getChartDefinition } from '../../analysis/charts/registry';
@@ -41,16 +41,23 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
   const isWorthKeeping = Boolean(chart.id || chart.config.title || chart.config.unit);
   const isSaved = Boolean(chart.id) && !hasChanges;
 
+  // A filter does not affect the title, and the saved one may no longer suit its column.
+  const loadBaselineName = async () =>
+    truncateName((await charts.loadChartModel({ ...baselineChart, filter: null })).title);
+
   const handleSave = () =>
     saveTask.run(async () => {
       const { title } = await charts.loadChartModel(chart);
       // The name follows the title unless the user has renamed the chart.
-      const keepsName =
-        chart.id && chart.name !== truncateName((await charts.loadChartModel(baselineChart)).title);
+      const keepsName = chart.id && chart.name !== (await loadBaselineName());
       const name = keepsName ? chart.name : truncateName(title);
       markSaved({ ...chart, name, id: await charts.saveChart({ ...chart, name }) });
       showSnackbar({ message: 'Saved to Charts' });
     });
+
+  const removeFilterChip = chart.filter && (
+    <Chip icon="close-circle-outline" label="Remove filter" onPress={() => updateChart({ filter: null })} />
+  );
 
   const headerActions = (
     <ChartActions
@@ -99,17 +106,12 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
                   onPress={() => navigation.navigate('ChartTable', { chart })}
                 />
               )}
-              {chart.filter && (
-                <Chip
-                  icon="close-circle-outline"
-                  label="Remove filter"
-                  onPress={() => updateChart({ filter: null })}
-                />
-              )}
+              {removeFilterChip}
             </ChipRow>
           </ScrollContent>
         )}
       </QueryView>
+      {modelQuery.error && chart.filter && <View style={styles.errorAction}>{removeFilterChip}</View>}
       <DiscardGuard
         hasChanges={hasChanges && isWorthKeeping}
         message="Your changes to this chart have not been saved."
@@ -120,6 +122,7 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
 
 const styles = StyleSheet.create({
   content: { padding: spacing.md, gap: spacing.sm },
+  errorAction: { alignItems: 'center', padding: spacing.md },
   stale: { opacity: 0.5 },
 });
 

@@ -1,6 +1,7 @@
 import {
   applyOptionDefaults,
   describeMissingColumns,
+  describeUnusableColumn,
   findUnfilledRole,
   getRoleColumns,
 } from '../../analysis/charts/chartConfig';
@@ -30,41 +31,46 @@ async function loadRoleFields(views, dataset, view, definition, config, signal) 
   return fields;
 }
 
-async function loadComparedSeries({ datasets, views }, comparedSeries, signal) {
-  const loadedSeries = [];
-  for (const { datasetId, xColumnId, yColumnId } of comparedSeries) {
+// Undoing an update from a file can remove the column of a series, which is then left out.
+async function loadComparedSeries({ datasets, views }, seriesReferences, signal) {
+  const comparedSeries = [];
+  const notices = [];
+  for (const { datasetId, xColumnId, yColumnId } of seriesReferences) {
     const dataset = await datasets.getDataset(datasetId);
+    const [xColumn, yColumn] = [xColumnId, yColumnId].map((columnId) =>
+      dataset.columns.find(({ id }) => id === columnId),
+    );
+    if (!xColumn || !yColumn) {
+      notices.push(`“${dataset.name}” is left out, because it no longer has the compared column.`);
+      continue;
+    }
     const view = { sort: { columnId: xColumnId }, excludedRowIndex: getExcludedRowIndex(dataset) };
-    const loadColumn = (columnId) =>
-      loadField(
-        views,
-        dataset,
-        view,
-        dataset.columns.find(({ id }) => id === columnId),
-        { signal },
-      );
-    loadedSeries.push({
+    comparedSeries.push({
       datasetName: dataset.name,
       rowIndexes: await views.loadRowIndexes(dataset, view),
-      x: await loadColumn(xColumnId),
-      y: await loadColumn(yColumnId),
+      x: await loadField(views, dataset, view, xColumn, { signal }),
+      y: await loadField(views, dataset, view, yColumn, { signal }),
     });
   }
-  return loadedSeries;
+  return { comparedSeries, notices };
+}
+
+function describeUnfilledRole(definition, config, columns) {
+  const role = findUnfilledRole(definition, config, columns);
+  if (!role) return null;
+  const missingColumns = describeMissingColumns(definition, columns);
+  return missingColumns
+    ? `${missingColumns}, which this dataset does not have.`
+    : `Choose a column for “${role.label}”.`;
 }
 
 async function buildModel(services, dataset, chart, signal) {
   const definition = getChartDefinition(chart.type);
   const config = applyOptionDefaults(definition, chart.config);
   const { columns } = dataset;
-  const unfilledRole = findUnfilledRole(definition, config, columns);
-  if (unfilledRole) {
-    const missingColumns = describeMissingColumns(definition, columns);
-    const emptyMessage = missingColumns
-      ? `${missingColumns}, which this dataset does not have.`
-      : `Choose a column for “${unfilledRole.label}”.`;
-    return { title: `${definition.label} chart`, emptyMessage };
-  }
+  const emptyMessage =
+    describeUnusableColumn(definition, config, columns) ?? describeUnfilledRole(definition, config, columns);
+  if (emptyMessage) return { title: `${definition.label} chart`, emptyMessage };
 
   const sort = definition.getSort?.({ config, columns });
   const view = { filter: chart.filter, sort, excludedRowIndex: getExcludedRowIndex(dataset) };
@@ -72,8 +78,8 @@ async function buildModel(services, dataset, chart, signal) {
   const rowIndexes = definition.needsRowIndexes
     ? await services.views.loadRowIndexes(dataset, view)
     : undefined;
-  const comparedSeries = await loadComparedSeries(services, chart.comparedSeries ?? [], signal);
-  return definition.buildChartModel({
+  const { comparedSeries, notices } = await loadComparedSeries(services, chart.comparedSeries ?? [], signal);
+  const model = await definition.buildChartModel({
     config,
     fields,
     rowIndexes,
@@ -81,6 +87,7 @@ async function buildModel(services, dataset, chart, signal) {
     datasetName: dataset.name,
     signal,
   });
+  return { ...model, notices: [...notices, ...(model.notices ?? [])] };
 }
 
 /** Loads the columns that `chart` uses and returns its model. `chart` may be an unsaved draft. */

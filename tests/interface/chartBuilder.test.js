@@ -13,6 +13,22 @@ async function openPieDraft() {
   return context;
 }
 
+// Saves a pie with the `{ valueColumn, filter }` of `getFields(weightColumn)`, then gives that column `type`.
+async function openChartAfterTypeChange(type, getFields) {
+  async function prepare({ services }) {
+    const [{ id: datasetId }] = await services.datasets.listDatasets();
+    const [category, value, weight] = (await services.datasets.getDataset(datasetId)).columns;
+    const { valueColumn = value, filter } = getFields(weight);
+    const config = { groupColumnId: category.id, yColumnIds: [valueColumn.id] };
+    await services.charts.saveChart({ datasetId, name: 'Shares', type: 'pie', config, filter });
+    await services.data.changeColumnType(datasetId, weight.id, { type, format: {} });
+  }
+  const context = await launchApp({ files: FILES, prepare });
+  await press('Charts', 'tab');
+  await press(/^Shares, Pie/);
+  return context;
+}
+
 async function launchWithSavedCharts(names) {
   async function prepare({ services }) {
     const [{ id: datasetId }] = await services.datasets.listDatasets();
@@ -72,6 +88,28 @@ describe('Chart Builder', () => {
     await press('View as table');
 
     expect(await screen.findByLabelText(/ B, \w+ 70/)).toBeOnTheScreen();
+  });
+
+  test('a value column that became text can be replaced', async () => {
+    await openChartAfterTypeChange('text', (weight) => ({ valueColumn: weight }));
+
+    await press('Columns', 'radio');
+    await selectOption('Value', 'value');
+
+    expect(await screen.findByText('70.0%')).toBeOnTheScreen();
+  });
+
+  test('a filter that no longer suits its column can be removed', async () => {
+    const { services } = await openChartAfterTypeChange('date', (weight) => ({
+      filter: { conditions: [{ columnId: weight.id, operator: 'gt', value: '0' }], text: '' },
+    }));
+
+    await press('Remove filter');
+    await screen.findByText('70.0%');
+    await press('Save');
+
+    await screen.findByText('Saved to Charts');
+    expect(await services.charts.listCharts()).toMatchObject([{ name: 'Shares', filter: null }]);
   });
 
   test('only the full-screen chart may rotate', async () => {
