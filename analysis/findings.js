@@ -1,7 +1,8 @@
 import { max, mean, min, sum } from 'd3-array';
+import { format } from 'd3-format';
 
 import { DAY_MS, formatDate, formatDay } from '../utils/formatDate';
-import { formatCount, formatInteger } from '../utils/formatNumber';
+import { formatCount, formatInteger, formatRoundedNumber } from '../utils/formatNumber';
 import { isAdditive } from './charts/standard/aggregates';
 import { formatKey } from './charts/standard/dimension';
 import { formatShare } from './charts/standard/pie';
@@ -10,6 +11,7 @@ import { describeValue } from './describeValue';
 // Each function returns one sentence for a report, or null when the data supports none.
 
 const MAX_NAMED_COLUMN_COUNT = 3;
+const formatPercentage = format(',.1%');
 
 /** Names the largest slice of the pie `model`. */
 export function describeLargestCategory(model) {
@@ -23,12 +25,15 @@ export function describeLargestCategory(model) {
 }
 
 // A percentage of a change means nothing for a scale that passes through zero.
+function describeDifference(difference, first, column, isPositiveScale) {
+  if (column.format.isPercent) return `${formatRoundedNumber(difference * 100)} percentage points`;
+  if (isPositiveScale && first > 0) return formatPercentage(difference / first);
+  return describeValue(difference, column, 'rounded');
+}
+
 function describeChange(first, last, column, isPositiveScale) {
   if (first === last) return 'no change';
-  const amount =
-    isPositiveScale && !column.format.isPercent
-      ? formatShare(Math.abs(last - first), first)
-      : describeValue(Math.abs(last - first), column, 'rounded');
+  const amount = describeDifference(Math.abs(last - first), first, column, isPositiveScale);
   return `${last > first ? 'up' : 'down'} ${amount}`;
 }
 

@@ -30,6 +30,16 @@ test('amounts are compared between halves of equal length', () => {
   ).toMatch(/40 in the first 2 days and 30 in the last 2 days: down 25\.0%/);
 });
 
+test('a percentage changes by percentage points', () => {
+  const column = { ...createColumn('Rate'), format: { isPercent: true } };
+
+  expect(describePeriodChange(column, listDays(1, 2), [0.1, 0.15])).toMatch(/up 5 percentage points\.$/);
+});
+
+test('a large change has thousands separators', () => {
+  expect(describePeriodChange(createColumn('Close'), listDays(1, 2), [1, 64])).toMatch(/up 6,300\.0%\.$/);
+});
+
 test('a single date has no change', () => {
   expect(describePeriodChange(createColumn('Close'), listDays(1, 1), [1, 2])).toBeNull();
 });

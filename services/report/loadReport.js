@@ -1,4 +1,5 @@
 import { findMainValueColumn } from '../../analysis/charts/datasetProfile';
+import { isSchedule } from '../../analysis/charts/standard/columnChoices';
 import { pieChart } from '../../analysis/charts/standard/pie';
 import { createInitialConfig } from '../../analysis/charts/suggestCharts';
 import { describeLargestCategory, describeMissingData, describePeriodChange } from '../../analysis/findings';
@@ -6,12 +7,10 @@ import { yieldToEventLoop } from '../../utils/cancellation';
 import { getExcludedRowIndex } from '../createViewService';
 
 async function findLargestCategory({ charts }, dataset, profile, signal) {
-  if (profile.categoryColumns.length === 0) return null;
-  const chart = {
-    datasetId: dataset.id,
-    type: pieChart.type,
-    config: createInitialConfig(pieChart, profile),
-  };
+  const config = createInitialConfig(pieChart, profile);
+  // A pie falls back to periods or to single rows, and neither is a category.
+  if (!profile.categoryColumns.some(({ id }) => id === config.groupColumnId)) return null;
+  const chart = { datasetId: dataset.id, type: pieChart.type, config };
   const model = await charts.loadChartModel(chart, { signal });
   const finding = describeLargestCategory(model);
   return finding && [finding, ...model.notices].join(' ');
@@ -20,7 +19,7 @@ async function findLargestCategory({ charts }, dataset, profile, signal) {
 async function findPeriodChange({ views }, dataset, profile) {
   const [dateColumn] = profile.dateColumns;
   const valueColumn = findMainValueColumn(profile);
-  if (!dateColumn || !valueColumn) return null;
+  if (!dateColumn || !valueColumn || isSchedule(profile)) return null;
   const view = { sort: { columnId: dateColumn.id }, excludedRowIndex: getExcludedRowIndex(dataset) };
   const dates = await views.loadColumnValues(dataset, view, dateColumn);
   return describePeriodChange(valueColumn, dates, await views.loadColumnValues(dataset, view, valueColumn));
