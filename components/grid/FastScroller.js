@@ -47,7 +47,7 @@ const FastScroller = ({ rowWindow, rowCount, scrollY, height }) => {
       )}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Scroll position"
         aria-valuetext={positionText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
