@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.plotsheet';
+// The stores refuse a build whose number they have seen.
+const BUILD_NUMBER = 1;
 const androidMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 /** `assetDirectory` is the path of assets/ from the project that uses the config. */
@@ -16,9 +18,15 @@ function createConfig(assetDirectory) {
     userInterfaceStyle: 'automatic',
     primaryColor: '#7C3AED',
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, requireFullScreen: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
+      supportsTablet: true,
+      requireFullScreen: true,
+    },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon-foreground.png`,
         backgroundImage: `${assetDirectory}/adaptive-icon-background.png`,

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SnackbarContext } from '../hooks/contexts';
@@ -43,7 +44,10 @@ const SnackbarHost = ({ children }) => {
     <SnackbarContext value={setSnackbar}>
       {children}
       {snackbar && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
           <View style={styles.snackbar}>
             <AppText variant="detail" color="onInverse" style={styles.message}>
               {snackbar.message}
@@ -56,7 +60,7 @@ const SnackbarHost = ({ children }) => {
               </Touchable>
             )}
           </View>
-        </View>
+        </KeyboardStickyView>
       )}
     </SnackbarContext>
   );
