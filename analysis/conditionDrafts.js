@@ -4,7 +4,7 @@ import { parseTypedValue } from './typedValues';
 // A draft is a condition as the Search form holds it. Its values may be blank or invalid, so 'eq'
 // with a blank value is unfinished, and the operator 'empty' asks for empty cells instead.
 
-const VALUE_KEYS_BY_OPERATOR = { between: ['value', 'value2'], empty: [], mismatched: [] };
+const VALUE_KEYS_BY_OPERATOR = { between: ['value', 'value2'], empty: [], mismatched: [], valueless: [] };
 
 /** Returns the keys of a draft that `operator` reads. */
 export const listValueKeys = (operator) => VALUE_KEYS_BY_OPERATOR[operator] ?? ['value'];

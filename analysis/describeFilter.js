@@ -8,6 +8,7 @@ export function describeCondition(columns, condition) {
   const name = columns.find(({ id }) => id === columnId)?.name ?? 'A removed column';
   if (matchesEmptyCells(condition)) return `${name} is empty`;
   if (operator === 'mismatched') return `${name} is mismatched`;
+  if (operator === 'valueless') return `${name} is empty or mismatched`;
   if (operator === 'contains') return `${name} contains “${value.trim()}”`;
   if (operator === 'between') return `${name} between ${value.trim()} and ${value2.trim()}`;
   return `${name} ${COMPARISON_SIGNS[operator]} ${value.trim()}`;

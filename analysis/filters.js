@@ -2,7 +2,8 @@ import { AppError } from '../utils/AppError';
 import { parseTypedRange } from './typedValues';
 
 // A filter is `{ conditions: [{ columnId, operator, value, value2 }], text }`. The operators are
-// 'contains', 'eq', 'gt', 'lt', 'between' and 'mismatched'. 'eq' with the value '' matches empty cells.
+// 'contains', 'eq', 'gt', 'lt', 'between', 'mismatched' and 'valueless', which is empty or mismatched.
+// 'eq' with the value '' matches empty cells.
 
 // Keeps the pattern of a `contains` under SQLITE_MAX_LIKE_PATTERN_LENGTH.
 export const MAX_SEARCH_TEXT_LENGTH = 1_000;

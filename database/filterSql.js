@@ -31,6 +31,7 @@ function buildComparisonSql(column, { operator, value, value2 }) {
 function buildConditionSql(column, condition) {
   if (matchesEmptyCells(condition)) return { sql: getIsEmptySql(column), parameters: [] };
   if (condition.operator === 'mismatched') return { sql: getIsMismatchedSql(column), parameters: [] };
+  if (condition.operator === 'valueless') return { sql: `${getValueSql(column)} IS NULL`, parameters: [] };
   if (condition.operator === 'contains') return buildCellContainsSql(getCellSql(column), condition.value);
   return buildComparisonSql(column, condition);
 }

@@ -158,6 +158,11 @@ test('mismatched matches only cells that miss the type', async () => {
   ]);
 });
 
+test('valueless matches empty and mismatched cells', async () => {
+  const cells = ['1', '', 'N/A', 'abc'];
+  expect(await search('number', cells, { operator: 'valueless', value: '' })).toEqual(cells.slice(1));
+});
+
 test('conditions and the text search must all match', async () => {
   const { services, dataset, column } = await openColumn('number', ['5', '15', '16', '25']);
   const conditions = [

@@ -8,6 +8,8 @@ const CAMEL_CASE_IDENTIFIER_PATTERN = /[a-z](Id|ID|No|Number|Code|Key)$/;
 // Drawn lottery numbers and serial numbers label things as ids do.
 const NUMBERED_LABEL_PATTERN = /^(ball|bola|boule|[eé]toile|star|number)[ _]?\d+$|\bball\b|n[uú]m[eé]ro/i;
 const YEAR_NAME_PATTERN = /(^|[^a-z])(year|yr|jahr|ann[eé]e|a[nñ]o)$/i;
+const TIME_NAME_PATTERN = /^(date|datum|data|fecha|time|timestamp)$/i;
+const MIN_PACKED_TIME = 10_000;
 const MIN_SEQUENCE_LENGTH = 10;
 const MIN_FILLED_RATIO = 0.5;
 
@@ -28,19 +30,28 @@ function isRowCounter(values, rows) {
   );
 }
 
+// Banks and loggers write dates and times as integers, such as 20240115 and 142357.
+function holdsPackedTimes({ name }, values) {
+  return (
+    TIME_NAME_PATTERN.test(name) &&
+    values.every((value) => Number.isInteger(value) && value >= MIN_PACKED_TIME)
+  );
+}
+
 function profileColumn(column, rows) {
   const parseValue = column.type === 'text' ? (cell) => cell.trim() || null : createValueParser(column);
   const values = rows.map(({ cells }) => parseValue(cells[column.index] ?? ''));
   const sampleValues = values.filter((value) => value !== null);
   const isYear = column.type === 'number' && YEAR_NAME_PATTERN.test(column.name);
+  const holdsLabels =
+    column.type === 'number' && (isRowCounter(values, rows) || holdsPackedTimes(column, sampleValues));
   return {
     ...column,
     sampleValues,
     filledRatio: sampleValues.length / Math.max(1, rows.length),
     distinctCount: new Set(sampleValues).size,
     isYear,
-    isIdentifier:
-      !isYear && (hasIdentifierName(column) || (column.type === 'number' && isRowCounter(values, rows))),
+    isIdentifier: !isYear && (hasIdentifierName(column) || holdsLabels),
   };
 }
 

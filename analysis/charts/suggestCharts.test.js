@@ -89,3 +89,9 @@ test('a measure whose name ends in "index" is a value', async () => {
 test('negative amounts suggest no pie', async () => {
   expect((await listSuggestions('Item,Amount\nRent,-5\nPay,9\nFood,-2')).join()).not.toContain('pie');
 });
+
+test('a date that is written as an integer is never the value', async () => {
+  const csv = buildCsv('Datum,Naam,Bedrag', 4, (index) => [20240110 + index, `Shop ${index}`, 5 + index]);
+
+  expect(await listSuggestions(csv)).toContain('ranking Bedrag');
+});

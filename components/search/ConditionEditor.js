@@ -25,12 +25,11 @@ function listOperatorOptions({ type }) {
     { value: 'between', label: 'between', description: 'Both ends included' },
     { value: 'empty', label: 'is empty', description: 'The cell has no value' },
   ];
-  const mismatchOption = {
-    value: 'mismatched',
-    label: 'is mismatched',
-    description: "Not of the column's type",
-  };
-  return type === 'text' ? options : [...options, mismatchOption];
+  const mismatchOptions = [
+    { value: 'mismatched', label: 'is mismatched', description: "Not of the column's type" },
+    { value: 'valueless', label: 'is empty or mismatched', description: 'What charts show as (blank)' },
+  ];
+  return type === 'text' ? options : [...options, ...mismatchOptions];
 }
 
 /** The column, operator and values of one condition. `entry` comes from `useSearchForm`. */

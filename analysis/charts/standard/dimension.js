@@ -33,8 +33,8 @@ export function buildRangeCondition(column, min, max) {
 /** Returns the search condition that finds the rows behind the mark that has `key`. */
 export function buildKeyCondition({ column, period, hasTimes }, key) {
   const buildEquality = (value) => ({ columnId: column.id, operator: 'eq', value });
-  if (isBlankKey(key)) return buildEquality('');
   if (column.type === 'text') return buildEquality(key);
+  if (isBlankKey(key)) return { columnId: column.id, operator: 'valueless', value: '' };
   if (period) return buildRangeCondition(column, key, getNextPeriodStart(period, key) - DAY_MS);
   // A date without a time would match its whole day.
   if (hasTimes && key % DAY_MS === 0) return buildEquality(`${formatIsoDate(key)} 00:00:00`);

@@ -116,3 +116,12 @@ test('statistics span every slice of a long column', async () => {
   // The first n odd numbers add up to n squared.
   expect(listTableRows()[0]).toEqual(['Odd', 15_000, 15_000 ** 2, 15_000, 1, 29_999]);
 });
+
+test('the rows of the blank bar include the mismatched cells that it counts', async () => {
+  const csv = `size,n\n${'1,1\n'.repeat(10)}large,1\n,1`;
+  const { model, countRows } = await loadChart(csv, 'summary', { groupColumnId: 'size' });
+
+  expect([model.series[0].values[1], await countRows(buildKeyCondition(model.dimension, null))]).toEqual([
+    2, 2,
+  ]);
+});
