@@ -4,6 +4,7 @@ import { createValueParser, formatCell, isEmptyCell } from './values';
 
 const COORDINATE_LIMITS = { lat: 90, lon: 180 };
 const EXAMPLE_VALUES = { number: 1234.5, lat: 48.86, lon: -2.35, date: Date.UTC(2024, 11, 31) };
+const LONG_INTEGER_PATTERN = /^-?[1-9]\d{15,}$/;
 const EXAMPLE_FRACTION = 0.125;
 
 /** Returns a valid cell of the non-text `column`, to show the user its format. */
@@ -34,13 +35,16 @@ export function parseTypedRange(text, column) {
 
 /**
  * Returns `{ cell, value }` for an edit: the text to store, and the number or date that it denotes
- * (null for text and for an empty cell). Throws `INVALID_VALUE` or `COORDINATE_OUT_OF_RANGE`.
+ * (null for text and for an empty cell). Throws `INVALID_VALUE`, `TOO_MANY_DIGITS` or `COORDINATE_OUT_OF_RANGE`.
  */
 export function parseEditedCell(text, column) {
   if (column.type === 'text') return { cell: text, value: null };
   if (isEmptyCell(text, column)) return { cell: text.trim(), value: null };
 
   const value = parseTypedValue(text, column);
+  if (column.type === 'number' && LONG_INTEGER_PATTERN.test(text.trim()) && String(value) !== text.trim()) {
+    throw new AppError('TOO_MANY_DIGITS', `text "${text}" would be stored as ${value}`);
+  }
   const limit = COORDINATE_LIMITS[column.type];
   if (limit && Math.abs(value) > limit) {
     throw new AppError('COORDINATE_OUT_OF_RANGE', `${column.type} ${value} exceeds ±${limit}`, { limit });

@@ -18,6 +18,7 @@ test.each([
   ['abc', { type: 'number', format: {} }, 'INVALID_VALUE'],
   ['1.5', { type: 'number', format: { decimalSeparator: ',' } }, 'INVALID_VALUE'],
   ['2023-02-29', { type: 'date', format: {} }, 'INVALID_VALUE'],
+  ['9007199254740993', { type: 'number', format: {} }, 'TOO_MANY_DIGITS'],
   ['90.5', { type: 'lat', format: {} }, 'COORDINATE_OUT_OF_RANGE'],
   ['-181', { type: 'lon', format: {} }, 'COORDINATE_OUT_OF_RANGE'],
 ])('parseEditedCell refuses %j in a column %j with %s', (text, column, code) => {

@@ -11,6 +11,7 @@ const TYPE_NOUNS = {
 
 export const dataMessages = {
   INVALID_VALUE: ({ type, example }) => `Enter ${TYPE_NOUNS[type]}, such as ${example}.`,
+  TOO_MANY_DIGITS: () => 'A number cannot keep this many digits. Change the column’s type to text first.',
   COORDINATE_OUT_OF_RANGE: ({ limit }) => `Enter a value from -${limit} to ${limit}.`,
   FILTER_COLUMN_MISSING: () =>
     'The filter uses a column that this dataset no longer has. Remove the filter, or search again.',
