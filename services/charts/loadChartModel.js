@@ -31,11 +31,17 @@ async function loadRoleFields(views, dataset, view, definition, config, signal) 
   return fields;
 }
 
-// Undoing an update from a file can remove the column of a series, which is then left out.
+// Undoing an update can remove the column of a series, and a stored export can outlive its dataset.
 async function loadComparedSeries({ datasets, views }, seriesReferences, signal) {
   const comparedSeries = [];
   const notices = [];
+  const storedDatasets = seriesReferences.length > 0 ? await datasets.listDatasets() : [];
+  const datasetIds = new Set(storedDatasets.map(({ id }) => id));
   for (const { datasetId, xColumnId, yColumnId } of seriesReferences) {
+    if (!datasetIds.has(datasetId)) {
+      notices.push('A compared dataset is left out, because it has been deleted.');
+      continue;
+    }
     const dataset = await datasets.getDataset(datasetId);
     const [xColumn, yColumn] = [xColumnId, yColumnId].map((columnId) =>
       dataset.columns.find(({ id }) => id === columnId),

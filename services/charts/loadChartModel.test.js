@@ -55,3 +55,17 @@ test('a compared series whose column was removed is left out with a notice', asy
 
   expect(model.notices[0]).toBe('“Fund” is left out, because it no longer has the compared column.');
 });
+
+test('a compared series whose dataset was deleted is left out with a notice', async () => {
+  const context = await openTestServices();
+  const { id: datasetId, columns } = await importContent(context, 'Index.csv', PRICES_CSV);
+
+  const model = await context.services.charts.loadChartModel({
+    datasetId,
+    type: 'comparison',
+    config: { xColumnId: columns[0].id, yColumnIds: [columns[1].id] },
+    comparedSeries: [{ datasetId: 'deleted', xColumnId: 'day', yColumnId: 'close' }],
+  });
+
+  expect(model.notices[0]).toBe('A compared dataset is left out, because it has been deleted.');
+});
