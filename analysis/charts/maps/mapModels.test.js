@@ -73,6 +73,14 @@ describe('weather', () => {
     expect(listTemperatures(await loadWeather(rows, { xColumnId: null }))).toEqual([2]);
   });
 
+  test('a time column of text says that it does not order the readings', async () => {
+    const rows = [createOsloReading(1, 'evening'), createOsloReading(2, 'morning')];
+
+    const model = await loadModel('weather', { ...WEATHER_COLUMNS, Time: 'text' }, rows);
+
+    expect(model.notices).toEqual(['“Time” holds no dates, so each place shows its last row.']);
+  });
+
   test('without a place column the coordinates identify the place', async () => {
     const rows = [
       ['A', 1, 1, 10, '', '2024-05-06'],

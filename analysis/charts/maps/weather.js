@@ -81,7 +81,11 @@ async function findLatestReadings(fields, locatedPositions, signal) {
       }
     }
   });
-  return { positions, notices: describeSkippedRows(skippedCount, 'without a temperature') };
+  const notices = describeSkippedRows(skippedCount, 'without a temperature');
+  const hasRepeatedPlaces = positions.length + skippedCount < locatedPositions.length;
+  if (hasRepeatedPlaces && time?.column.type === 'text')
+    notices.push(`“${time.column.name}” holds no dates, so each place shows its last row.`);
+  return { positions, notices };
 }
 
 function findExtremeIndexes(temperatures, positions) {
