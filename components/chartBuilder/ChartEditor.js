@@ -93,6 +93,8 @@ const ChartEditor = ({ dataset, profile, initialChart, startsWithSettings }) => 
           <ScrollContent contentStyle={styles.content}>
             <ErrorBanner error={saveTask.error} onRetry={handleSave} />
             <Card
+              // A change of opacity would otherwise move the chart to another native parent.
+              collapsable={false}
               aria-busy={modelQuery.isLoading}
               style={modelQuery.isLoading && model.type !== chart.type && styles.stale}
             >
