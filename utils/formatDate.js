@@ -20,6 +20,16 @@ export function formatIsoDate(epochMs) {
   return new Date(epochMs).toISOString().replace(/(T00:00:00)?\.000Z$|Z$/, '');
 }
 
+/** Formats a date value as "2024". */
+export function formatYear(epochMs) {
+  return String(new Date(epochMs).getUTCFullYear());
+}
+
+/** Formats a date value as "Jan 2024". */
+export function formatMonth(epochMs) {
+  return `${SHORT_MONTH_NAMES[new Date(epochMs).getUTCMonth()]} ${formatYear(epochMs)}`;
+}
+
 /** Formats a date value as "2 Jan 2024". */
 export function formatDay(epochMs) {
   const date = new Date(epochMs);

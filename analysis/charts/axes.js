@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { format } from 'd3-format';
 import { unixDay, utcHour, utcMinute, utcMonday, utcMonth, utcSecond, utcYear } from 'd3-time';
 
-import { DAY_MS, formatDay, SHORT_MONTH_NAMES } from '../../utils/formatDate';
+import { DAY_MS, formatDay, formatMonth, formatYear, SHORT_MONTH_NAMES } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
 
 // An axis is `{ domain: [min, max], ticks: [{ value, label }] }`.
@@ -17,8 +17,6 @@ const MIN_DOMAIN_WIDTH = 1e-300;
 const YEAR_MS = 365.25 * DAY_MS;
 
 const formatExponent = format('.13~e');
-const formatYear = (date) => String(date.getUTCFullYear());
-const formatMonth = (date) => `${SHORT_MONTH_NAMES[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
 export const formatMonthDay = (date) => `${date.getUTCDate()} ${SHORT_MONTH_NAMES[date.getUTCMonth()]}`;
 const formatMinute = (date) =>
   date % DAY_MS === 0 ? formatMonthDay(date) : date.toISOString().slice(11, 16);

@@ -19,7 +19,7 @@ const OptionField = ({ option, value, onChange }) => {
   return (
     <View>
       <AppText variant="label">{option.label}</AppText>
-      <ChipRow isWrapped>
+      <ChipRow>
         {option.choices.map((choice) => (
           <Chip
             key={String(choice.value)}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
@@ -9,7 +9,17 @@ import Icon from '../Icon';
 import IconBadge from '../IconBadge';
 import { getChartRenderer } from './renderers';
 
-const getPlotHeight = (width) => Math.round(Math.min(380, Math.max(170, width * 0.72)));
+const MIN_PLOT_HEIGHT = 170;
+const MAX_EXPORT_PLOT_HEIGHT = 380;
+
+// A card is as tall as the window leaves room for beside the builder's settings.
+function getPlotHeight(mode, width, windowHeight) {
+  const height =
+    mode === 'export'
+      ? Math.min(MAX_EXPORT_PLOT_HEIGHT, width * 0.72)
+      : Math.min(width * 0.9, (windowHeight - 280) * 0.55);
+  return Math.round(Math.max(MIN_PLOT_HEIGHT, height));
+}
 
 /**
  * A chart with its title, "sampled" badge and notices. `mode` is 'card', 'fullScreen' or 'export'.
@@ -25,6 +35,7 @@ const ChartView = ({
 }) => {
   const [size, handleLayout] = useLayoutSize();
   const { Renderer } = getChartRenderer(model.type);
+  const { height: windowHeight } = useWindowDimensions();
   const isFullScreen = mode === 'fullScreen';
   const width = fixedWidth ?? size?.width;
 
@@ -40,7 +51,7 @@ const ChartView = ({
       );
     }
     if (!width) return null;
-    const height = isFullScreen ? size.height : getPlotHeight(width);
+    const height = isFullScreen ? size.height : getPlotHeight(mode, width, windowHeight);
     return (
       <Renderer
         model={model}

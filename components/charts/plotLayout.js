@@ -14,6 +14,9 @@ function getCharacterWidth(character) {
   return character === character.toLowerCase() ? 0.65 : 0.76;
 }
 
+/** Rounds a coordinate to a tenth of a point, which keeps a long path short. */
+export const roundPixels = (pixels) => Math.round(pixels * 10) / 10;
+
 /** An upper estimate of the width of `text` in Inter. */
 export function estimateTextWidth(text, fontSize = AXIS_FONT_SIZE) {
   return sum(text, getCharacterWidth) * fontSize;

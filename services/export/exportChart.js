@@ -49,7 +49,8 @@ export function createChartRequest({ id, datasetId, type, config, filter, compar
   };
 }
 
-function loadModel(services, { datasetId, chart }, signal) {
+/** Loads the model of a request from `createChartRequest`. */
+export function loadRequestedModel(services, { datasetId, chart }, signal) {
   const comparedSeries = chart.comparedSeries.map((series) => ({
     ...series,
     datasetId: series.datasetId ?? datasetId,
@@ -59,7 +60,8 @@ function loadModel(services, { datasetId, chart }, signal) {
 
 /** Exports the `chart` of `createChartRequest`, or a ready `model`, as JPG or PDF. */
 export async function exportChart({ database, services }, request, { output, imageCapture, signal }) {
-  const model = request.model ?? (await database.holdWrites(() => loadModel(services, request, signal)));
+  const model =
+    request.model ?? (await database.holdWrites(() => loadRequestedModel(services, request, signal)));
   const parts = listPartPageIndexes(request.format, imageCapture.countChartPages(model));
 
   const createImageWriter = (pageIndexes) => async (writeBytes) => {

@@ -3,7 +3,7 @@ import { formatDate, formatDay, getLocalToday } from '../../utils/formatDate';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { getExcludedRowIndex } from '../createViewService';
-import { captureChartImages } from '../export/exportChart';
+import { captureChartImages, loadRequestedModel } from '../export/exportChart';
 import { loadReport } from './loadReport';
 
 /** The printer holds every image in memory, so a report takes this many charts, one page of each. */
@@ -77,11 +77,7 @@ function listStatisticBlocks(columnProfiles) {
 async function listChartBlocks(services, { datasetId, charts }, imageCapture, { signal, onProgress }) {
   const blocks = [];
   for (const [index, chart] of charts.entries()) {
-    const comparedSeries = chart.comparedSeries.map((series) => ({
-      ...series,
-      datasetId: series.datasetId ?? datasetId,
-    }));
-    const model = await services.charts.loadChartModel({ ...chart, datasetId, comparedSeries }, { signal });
+    const model = await loadRequestedModel(services, { datasetId, chart }, signal);
     blocks.push(...(await captureChartImages(imageCapture, model, { signal, pageIndexes: [0] })));
     const pageCount = imageCapture.countChartPages(model);
     if (pageCount > 1)

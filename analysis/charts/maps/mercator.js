@@ -1,5 +1,7 @@
 import { greatest, pairs } from 'd3-array';
 
+import { clampNumber } from '../../../utils/clampNumber';
+
 // World coordinates are Web Mercator, as on the tile maps: x runs from 0 at 180° W to 1 at 180° E,
 // and y from 0 at 85.05° N to 1 at 85.05° S.
 
@@ -8,10 +10,6 @@ const SECTOR_COUNT = 36;
 const MAX_WRAPPED_WIDTH_RATIO = 0.9;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-
-export function clampNumber(value, min, max) {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Returns the shortest equivalent of a difference in x, from -0.5 to 0.5. */
 export function wrapOffset(offset) {

@@ -1,11 +1,5 @@
-import {
-  clampNumber,
-  projectLatitude,
-  projectLongitude,
-  unprojectX,
-  unprojectY,
-  wrapOffset,
-} from './mercator';
+import { clampNumber } from '../../../utils/clampNumber';
+import { projectLatitude, projectLongitude, unprojectX, unprojectY, wrapOffset } from './mercator';
 
 // A viewport is `{ x, y, scale, width, height }`: its centre in world coordinates, the width of the
 // whole world in points, and its own size in points.

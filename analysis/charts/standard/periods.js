@@ -1,10 +1,7 @@
 import { unixDay, utcMonday, utcMonth, utcYear } from 'd3-time';
 
-import { DAY_MS, formatDay, SHORT_MONTH_NAMES } from '../../../utils/formatDate';
+import { DAY_MS, formatDay, formatMonth, formatYear } from '../../../utils/formatDate';
 
-const formatYear = (epochMs) => String(new Date(epochMs).getUTCFullYear());
-const formatMonth = (epochMs) =>
-  `${SHORT_MONTH_NAMES[new Date(epochMs).getUTCMonth()]} ${formatYear(epochMs)}`;
 const formatQuarter = (epochMs) =>
   `Q${Math.floor(new Date(epochMs).getUTCMonth() / 3) + 1} ${formatYear(epochMs)}`;
 

@@ -1,5 +1,6 @@
 import { bisectRight } from 'd3-array';
 import { area, line } from 'd3-shape';
+import { roundPixels } from '../plotLayout';
 
 // A narrower break would read as a flaw in the line, not as missing prices.
 const MIN_LINE_GAP_WIDTH = 2;
@@ -7,8 +8,6 @@ const MIN_LINE_GAP_WIDTH = 2;
 const MIN_FILL_GAP_WIDTH = 16;
 const CANDLE_BODY_RATIO = 0.6;
 const MAX_CANDLE_BODY_WIDTH = 14;
-
-const round = (pixels) => Math.round(pixels * 10) / 10;
 
 // Returns the scene's indexes with a null wherever rows without a price lie between two of them.
 function insertBreaks({ indexes, getX }, gapIndexes, minGapWidth) {
@@ -42,13 +41,15 @@ export function buildCandlePath({ layout: { xScale, yScale }, getX }, candles) {
   const halfWidth = Math.min(MAX_CANDLE_BODY_WIDTH, (xScale(1) - xScale(0)) * CANDLE_BODY_RATIO) / 2;
   return candles
     .map(({ lastIndex, open, high, low, close }) => {
-      const [x, left, right] = [0, -halfWidth, halfWidth].map((offset) => round(getX(lastIndex) + offset));
+      const [x, left, right] = [0, -halfWidth, halfWidth].map((offset) =>
+        roundPixels(getX(lastIndex) + offset),
+      );
       const [wickTop, top, bottom, wickBottom] = [
         high,
         Math.max(open, close),
         Math.min(open, close),
         low,
-      ].map((price) => round(yScale(price)));
+      ].map((price) => roundPixels(yScale(price)));
       return `M${x} ${wickTop}V${top}M${left} ${top}H${right}V${bottom}H${left}ZM${x} ${bottom}V${wickBottom}`;
     })
     .join('');

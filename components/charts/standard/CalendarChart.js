@@ -7,7 +7,7 @@ import { formatShortValue } from '../../../analysis/charts/valueFormat';
 import { useSelection } from '../../../hooks/useSelection';
 import { useTheme } from '../../../theme';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
-import { MONTH_NAMES } from '../../../utils/formatDate';
+import { formatYear, MONTH_NAMES } from '../../../utils/formatDate';
 import AppText from '../../AppText';
 import IconButton from '../../IconButton';
 import DayDetails from './DayDetails';
@@ -19,10 +19,7 @@ const EXPORT_CELL_HEIGHT = 35;
 const MAX_CELL_HEIGHT = 64;
 const EXPORT_GAP = spacing.lg;
 
-function formatMonth(month) {
-  const date = new Date(month);
-  return `${MONTH_NAMES[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
-}
+const formatMonthTitle = (month) => `${MONTH_NAMES[new Date(month).getUTCMonth()]} ${formatYear(month)}`;
 
 // Each swatch is labelled with the lowest value that takes its colour.
 const ColorKey = ({ model }) => {
@@ -55,7 +52,7 @@ const MonthSheet = ({ model, width, pageIndex }) => {
       <View style={styles.sheet}>
         {months.map((month) => (
           <View key={month}>
-            <AppText variant="labelStrong">{formatMonth(month)}</AppText>
+            <AppText variant="labelStrong">{formatMonthTitle(month)}</AppText>
             <MonthGrid
               model={model}
               month={month}
@@ -92,7 +89,7 @@ const MonthNavigation = ({ months, monthIndex, onChange }) => {
       {hasYears && renderButton('play-back', 'Previous year', -1, () => findIndexInYear(-1))}
       {renderButton('chevron-back', 'Previous month', -1, () => monthIndex - 1)}
       <AppText variant="labelStrong" aria-live="polite" style={styles.month}>
-        {formatMonth(months[monthIndex])}
+        {formatMonthTitle(months[monthIndex])}
       </AppText>
       {renderButton('chevron-forward', 'Next month', 1, () => monthIndex + 1)}
       {hasYears && renderButton('play-forward', 'Next year', 1, () => findIndexInYear(1))}

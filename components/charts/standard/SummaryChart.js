@@ -28,7 +28,8 @@ const SummaryChart = ({ onChangeConfig, ...rendererProps }) => {
       {AGGREGATE_CHOICES.map(({ value, label }) => (
         <Chip
           key={value}
-          label={label}
+          label={SHORT_NAMES[value] ?? label}
+          aria-label={label}
           isSelected={value === model.aggregate}
           onPress={() => onChangeConfig({ aggregate: value })}
         />

@@ -1,20 +1,20 @@
-const round = (value) => Math.round(value * 10) / 10;
+import { roundPixels } from '../plotLayout';
 
 /** Returns a path segment that a round line cap turns into a dot. */
 export function buildDotPath(x, y) {
-  return `M${round(x)} ${round(y)}h0.1`;
+  return `M${roundPixels(x)} ${roundPixels(y)}h0.1`;
 }
 
 /** Returns a rectangle as a path segment, so that all the bars of a series are one native view. */
 export function buildRectPath(x, y, width, height, maxRadius = 0) {
-  const radius = round(Math.min(maxRadius, width / 2, height / 2));
-  const [left, top, right, bottom] = [x, y, x + width, y + height].map(round);
+  const radius = roundPixels(Math.min(maxRadius, width / 2, height / 2));
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map(roundPixels);
   if (radius < 1) return `M${left} ${top}H${right}V${bottom}H${left}Z`;
-  const arcTo = (endX, endY) => `A${radius} ${radius} 0 0 1 ${round(endX)} ${round(endY)}`;
+  const arcTo = (endX, endY) => `A${radius} ${radius} 0 0 1 ${roundPixels(endX)} ${roundPixels(endY)}`;
   return [
-    `M${round(left + radius)} ${top}H${round(right - radius)}${arcTo(right, top + radius)}`,
-    `V${round(bottom - radius)}${arcTo(right - radius, bottom)}`,
-    `H${round(left + radius)}${arcTo(left, bottom - radius)}`,
-    `V${round(top + radius)}${arcTo(left + radius, top)}Z`,
+    `M${roundPixels(left + radius)} ${top}H${roundPixels(right - radius)}${arcTo(right, top + radius)}`,
+    `V${roundPixels(bottom - radius)}${arcTo(right - radius, bottom)}`,
+    `H${roundPixels(left + radius)}${arcTo(left, bottom - radius)}`,
+    `V${roundPixels(top + radius)}${arcTo(left + radius, top)}Z`,
   ].join('');
 }
