@@ -1,13 +1,81 @@
-import { createValueParser, formatCell } from './values';
+import { createColumnNames } from './detection/columnNames';
+import { createRowParser, createValueParser, formatCell } from './values';
+
+// A CSV export puts an apostrophe before text that would run as a formula.
+const FORMULA_GUARD_PATTERN = /^'\s*(?=[=+\-@])/;
 
 const normalizeName = (name) => name.trim().toLowerCase();
 
-/** Returns the column of `columns` that is named `name`, preferring the same case, or undefined. */
-export function findNamesake(columns, name) {
-  return (
-    columns.find((column) => column.name === name) ??
-    columns.find((column) => normalizeName(column.name) === normalizeName(name))
+/** Returns `column` named `name`, remembering the name that its file has for it. */
+export function applyColumnName(column, name) {
+  return { ...column, name, format: { headerName: column.name, ...column.format } };
+}
+
+// An exact name is matched before one that differs in case.
+function pairByName(columns, fileColumns, getName) {
+  const sourcesById = new Map();
+  const pairedSources = new Set();
+  for (const normalize of [(name) => name, normalizeName]) {
+    for (const column of columns.filter(({ id }) => !sourcesById.has(id))) {
+      const name = normalize(getName(column));
+      const source = fileColumns.find((other) => !pairedSources.has(other) && normalize(other.name) === name);
+      if (!source) continue;
+      sourcesById.set(column.id, source);
+      pairedSources.add(source);
+    }
+  }
+  return sourcesById;
+}
+
+/**
+ * Returns a Map from the ids of `columns` to their namesakes among `fileColumns`. A renamed column has
+ * its old name in a file from the same source, and its new name in a file that the app exported.
+ */
+function pairColumns(columns, fileColumns) {
+  const byHeaderName = pairByName(columns, fileColumns, ({ name, format }) => format.headerName ?? name);
+  const byName = pairByName(columns, fileColumns, ({ name }) => name);
+  return byName.size > byHeaderName.size ? byName : byHeaderName;
+}
+
+const getNumericDateOrder = ({ format }) =>
+  format.dateSeparator && !format.hasMonthNames ? format.dateOrder : undefined;
+
+function hasOtherFormat(column, source, rows) {
+  const [parseValue, parseFileValue] = [column, source].map(createValueParser);
+  return rows.some(
+    (cells) => parseValue(cells[source.index]) === null && parseFileValue(cells[source.index]) !== null,
   );
+}
+
+/**
+ * Returns the import's `columnOverrides` that give the columns of a file's `preview` the types of the
+ * dataset's `columns`. One that fits several formats takes the dataset's, unless another column
+ * shows that the file was saved with other regional settings.
+ */
+export function createColumnOverrides(columns, preview) {
+  const sourcesById = pairColumns(columns, preview.columns);
+  const pairs = columns
+    .filter(({ id }) => sourcesById.has(id))
+    .map((column) => [column, sourcesById.get(column.id)]);
+  const changedTypes = new Set(
+    pairs
+      .filter(
+        ([column, source]) => column.type === source.type && hasOtherFormat(column, source, preview.rows),
+      )
+      .map(([{ type }]) => type),
+  );
+  const overrides = pairs.map(([column, source]) => {
+    const { type, format } = column;
+    const expectedFormat = {
+      decimalSeparator: format.decimalSeparator,
+      dateOrder: getNumericDateOrder(column),
+    };
+    return [
+      preview.firstColumnIndex + source.index,
+      changedTypes.has(type) ? { type } : { type, expectedFormat },
+    ];
+  });
+  return Object.fromEntries(overrides);
 }
 
 /**
@@ -16,26 +84,20 @@ export function findNamesake(columns, name) {
  * each of them the file's column or undefined.
  */
 export function matchColumns(columns, fileColumns) {
-  const sourcesById = new Map();
-  const newSources = [];
-  const hasExactName = (fileColumn) => columns.some(({ name }) => name === fileColumn.name);
-  for (const fileColumn of [
-    ...fileColumns.filter(hasExactName),
-    ...fileColumns.filter((column) => !hasExactName(column)),
-  ]) {
-    const column = findNamesake(
-      columns.filter(({ id }) => !sourcesById.has(id)),
-      fileColumn.name,
-    );
-    if (column) sourcesById.set(column.id, fileColumn);
-    else newSources.push(fileColumn);
-  }
+  const sourcesById = pairColumns(columns, fileColumns);
+  const pairedSources = new Set(sourcesById.values());
+  const newSources = fileColumns.filter((fileColumn) => !pairedSources.has(fileColumn));
   const keptColumns = columns.map((column) =>
     sourcesById.get(column.id)?.format.hasOffsets
       ? { ...column, format: { ...column.format, hasOffsets: true } }
       : column,
   );
-  const newColumns = newSources.map((source, offset) => ({ ...source, index: columns.length + offset }));
+  // A column of the dataset may have been renamed to the name of a new one.
+  const names = createColumnNames([...columns, ...newSources].map(({ name }) => name));
+  const newColumns = newSources.map((source, offset) => {
+    const index = columns.length + offset;
+    return { ...(names[index] === source.name ? source : applyColumnName(source, names[index])), index };
+  });
   return {
     columns: [...keptColumns, ...newColumns],
     sources: [...columns.map(({ id }) => sourcesById.get(id)), ...newSources],
@@ -68,9 +130,20 @@ export function createRowConverter({ columns, sources }) {
 
 /** Returns `getRowKey(cells)`, equal for rows that have the same values in every one of `columns`. */
 export function createRowKeyReader(columns) {
-  const readers = columns.map((column) => {
-    const parseValue = column.type === 'text' ? () => null : createValueParser(column);
-    return (cells) => parseValue(cells[column.index]) ?? cells[column.index].trim();
+  const parseRow = createRowParser(columns);
+  return function getRowKey(rowCells) {
+    const cells = columns.map(({ index }) => rowCells[index].trim().replace(FORMULA_GUARD_PATTERN, ''));
+    const values = parseRow(cells);
+    return JSON.stringify(
+      cells.map((cell, position) => (columns[position].type === 'text' ? cell : (values[position] ?? cell))),
+    );
+  };
+}
+
+/** Returns the date columns of `match` whose file writes day and month in the other order. */
+export function listReorderedDateColumns({ columns, sources }) {
+  return columns.filter((column, index) => {
+    const orders = [column, sources[index] ?? column].map(getNumericDateOrder);
+    return orders.includes('dmy') && orders.includes('mdy');
   });
-  return (cells) => JSON.stringify(readers.map((readValue) => readValue(cells)));
 }

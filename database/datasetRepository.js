@@ -27,6 +27,7 @@ const SQL_NAMES_BY_FIELD = {
   totalsRowIndex: 'totals_row_index',
   includesTotalsRow: 'includes_totals_row',
   hasEdits: 'has_edits',
+  isSample: 'is_sample',
   isComplete: 'is_complete',
 };
 

@@ -14,6 +14,15 @@ export function countColumnCells(executor, dataset, view, column) {
   );
 }
 
+/** Returns the sum of each of the number `columns` over the rows of `view`, from one scan. */
+export async function sumColumns(executor, dataset, view, columns) {
+  if (columns.length === 0) return [];
+  const { sql, parameters } = buildViewSql(dataset, view);
+  const sumsSql = columns.map((column, position) => `total(${getValueSql(column)}) AS sum${position}`);
+  const record = await executor.readFirst(`SELECT ${sumsSql.join(', ')} ${sql}`, parameters);
+  return columns.map((column, position) => record[`sum${position}`]);
+}
+
 /** Returns the values of a number or date `column` in ascending order, without empty or mismatched cells. */
 export async function listSortedValues(executor, dataset, view, column) {
   const { sql, parameters } = buildViewSql(dataset, view);

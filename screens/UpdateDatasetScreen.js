@@ -20,6 +20,11 @@ import { useTask } from '../hooks/useTask';
 import { summarizeUpdate } from '../services/update/buildUpdatedDataset';
 import { formatCount } from '../utils/formatNumber';
 
+const EDIT_WARNINGS = {
+  append: 'You have edited this dataset. A row that you changed or deleted counts as new if the file has it.',
+  replace: 'You have edited this dataset. Replacing its rows removes those edits.',
+};
+
 const UpdateDatasetScreen = ({ navigation, route }) => {
   const { datasetId } = route.params;
   const { updates } = useServices();
@@ -52,16 +57,14 @@ const UpdateDatasetScreen = ({ navigation, route }) => {
     }
     if (!summary) return null;
     const hasNothingToAdd = isAppending && summary.addedRowCount === 0;
+    const hasOverlap = !hasNothingToAdd && update.knownRowIndexes.size > 0;
     const appendLabel = hasNothingToAdd
       ? 'No new rows to add'
       : `Add ${formatCount(summary.addedRowCount, 'row')}`;
     return (
       <>
-        {!isAppending && update.dataset.hasEdits && (
-          <Banner
-            tone="warning"
-            message="You have edited this dataset. Replacing its rows removes those edits."
-          />
+        {update.dataset.hasEdits && (!isAppending || hasOverlap) && (
+          <Banner tone="warning" message={EDIT_WARNINGS[settings.mode]} />
         )}
         <ErrorBanner error={summary.refusal ?? writeTask.error} />
         <Button

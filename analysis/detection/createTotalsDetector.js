@@ -10,6 +10,10 @@ const OTHER_LABEL_PATTERN =
 
 const isTotalLabel = (cell) => LATIN_LABEL_PATTERN.test(cell) || OTHER_LABEL_PATTERN.test(cell);
 
+/** Whether the written `total` is `sum`, apart from rounding. */
+export const equalsSum = (total, sum) =>
+  Math.abs(sum - total) <= SUM_TOLERANCE + Math.abs(total) * RELATIVE_TOLERANCE;
+
 /**
  * Follows a table's rows to tell whether the last one with a number totals those above it; notes may
  * follow it. `addRows` takes the
@@ -41,8 +45,7 @@ export function createTotalsDetector(columns) {
 
   function equalsSumAbove(value, index) {
     if (!value || !sumsByIndex.has(index)) return false;
-    const sumAbove = sumsByIndex.get(index) - value;
-    return Math.abs(sumAbove - value) <= SUM_TOLERANCE + Math.abs(value) * RELATIVE_TOLERANCE;
+    return equalsSum(value, sumsByIndex.get(index) - value);
   }
 
   function findTotalsRowIndex() {

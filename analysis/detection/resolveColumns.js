@@ -27,14 +27,15 @@ function detectSeparator({ pointCount, commaCount }) {
 }
 
 /** Returns the orders that fit the most cells. More than one makes the column ambiguous. */
-function listDateOrders({ datesByOrder, dateStyle }) {
+function listDateOrders({ datesByOrder, dateStyle }, expectedOrder) {
   const bestCount = Math.max(...DATE_ORDERS.map((order) => datesByOrder[order].count));
   if (bestCount === 0) return [dateStyle?.order ?? 'ymd'];
   const orders = DATE_ORDERS.filter((order) => datesByOrder[order].count === bestCount);
   // Nearly every date with a two-digit year fits year first, which counts only if it spans less time.
   const getSpan = (order) => datesByOrder[order].max - datesByOrder[order].min;
   return orders.filter(
-    (order, index) => order !== 'ymd' || index === 0 || getSpan(order) < getSpan(orders[0]),
+    (order, index) =>
+      order !== 'ymd' || index === 0 || order === expectedOrder || getSpan(order) < getSpan(orders[0]),
   );
 }
 
@@ -73,7 +74,9 @@ function chooseDefaultOrder(entries, { dateOrder, regionCode }) {
   const profiles = entries
     .filter(({ type, profile }) => type === 'date' && profile.dateStyle?.order === null)
     .map(({ profile }) => profile);
-  const decidedOrders = profiles.map(listDateOrders).find((orders) => orders.length === 1);
+  const decidedOrders = profiles
+    .map((profile) => listDateOrders(profile))
+    .find((orders) => orders.length === 1);
   // No region writes the month first with points.
   const hasPoints = profiles.some(({ dateStyle }) => dateStyle.separator === '.');
   return (
@@ -81,11 +84,15 @@ function chooseDefaultOrder(entries, { dateOrder, regionCode }) {
   );
 }
 
-function resolveFormat({ type, profile, override }, defaultSeparator, defaultOrder) {
+function resolveFormat({ type, profile, override }, defaultSeparator, defaultOrder, context) {
   if (type === 'text') return { format: {} };
+  const { expectedFormat = {} } = override;
   if (type === 'date') {
-    const choices = override.dateOrder ? [override.dateOrder] : listDateOrders(profile);
-    const value = choices.includes(defaultOrder) ? defaultOrder : choices[0];
+    const choices = override.dateOrder
+      ? [override.dateOrder]
+      : listDateOrders(profile, expectedFormat.dateOrder);
+    const preferredOrders = [context.dateOrder, expectedFormat.dateOrder, defaultOrder];
+    const value = preferredOrders.find((order) => choices.includes(order)) ?? choices[0];
     const isAmbiguous = choices.length > 1 && profile.dateExample !== null;
     const question = isAmbiguous && { key: 'dateOrder', choices, value, example: profile.dateExample };
     return { format: createDateFormat(profile, value), question };
@@ -93,8 +100,10 @@ function resolveFormat({ type, profile, override }, defaultSeparator, defaultOrd
   const decidedSeparator = override.decimalSeparator ?? detectSeparator(profile);
   const example = profile.separatorExample;
   // The typed numbers of a workbook keep the point, whatever its text columns use.
+  const preferredSeparator =
+    context.decimalSeparator ?? expectedFormat.decimalSeparator ?? defaultSeparator.value;
   const value =
-    decidedSeparator ?? (example !== null || defaultSeparator.isShared ? defaultSeparator.value : '.');
+    decidedSeparator ?? (example !== null || defaultSeparator.isShared ? preferredSeparator : '.');
   if (type !== 'number') return { format: { decimalSeparator: value } };
   const isAmbiguous = !decidedSeparator && example !== null;
   const { reason } = defaultSeparator;
@@ -104,7 +113,8 @@ function resolveFormat({ type, profile, override }, defaultSeparator, defaultOrd
 
 /**
  * Returns `{ columns, questions }` for `inputs`, each `{ name, profile, override }`. An override
- * `{ type, decimalSeparator, dateOrder }` binds its column. `context` is `{ delimiter, regionCode,
+ * `{ type, decimalSeparator, dateOrder }` binds its column, and its `expectedFormat` is the
+ * default if the column fits several. `context` is `{ delimiter, regionCode,
  * decimalSeparator, dateOrder }`; the last two answer the questions about columns that fit several.
  * A question is `{ key, choices, value, example, reason, columnNames }`.
  */
@@ -121,7 +131,7 @@ export function resolveColumns(inputs, context) {
   const defaultOrder = chooseDefaultOrder(entries, context);
   const questionsByKey = new Map();
   const columns = entries.map((entry, index) => {
-    const { format, question } = resolveFormat(entry, defaultSeparator, defaultOrder);
+    const { format, question } = resolveFormat(entry, defaultSeparator, defaultOrder, context);
     if (question) {
       if (!questionsByKey.has(question.key))
         questionsByKey.set(question.key, { ...question, columnNames: [] });

@@ -11,6 +11,7 @@ import { formatNumberCell, parseNumber } from './numbers';
 //   dateSeparator     the character between day, month and year, absent for ISO dates
 //   hasMonthNames     months are written as names
 //   hasOffsets        dates carry UTC offsets
+//   headerName        the name that the file has for a column that was renamed
 
 const WORKBOOK_ERRORS = [
   '#div/0!',

@@ -1,21 +1,22 @@
 import { useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { getExcludedRowIndex } from '../../services/createViewService';
 import { spacing } from '../../theme/tokens';
 import Banner from '../Banner';
 import ScrollContent from '../ScrollContent';
 import CellField from './CellField';
 
-const TOTALS_NOTICE = 'This is the totals row. It is not recalculated when other rows change.';
+const TOTALS_NOTICE = 'This is the totals row. Its sums follow the other rows.';
 // In a longer form the row's actions come first, or they would be out of reach.
 const MAX_SHORT_FORM_FIELD_COUNT = 12;
 
 /** One field per column of `row`, virtualized for wide tables. `ref` offers `scrollToColumn(index)`. */
 const CellFieldList = ({ ref, row, edits, actions, onEdit }) => {
   const listRef = useRef(null);
-  const { columns, totalsRowIndex } = row.dataset;
+  const { columns } = row.dataset;
   const isLong = columns.length > MAX_SHORT_FORM_FIELD_COUNT;
-  const isTotal = row.index === totalsRowIndex;
+  const isTotal = row.index === getExcludedRowIndex(row.dataset);
 
   useImperativeHandle(ref, () => ({
     scrollToColumn: (index) => listRef.current.scrollToIndex({ index, viewOffset: spacing.lg }),

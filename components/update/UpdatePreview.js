@@ -1,3 +1,4 @@
+import { listReorderedDateColumns } from '../../analysis/columnMatching';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
 import Banner from '../Banner';
 import CardGrid from '../CardGrid';
@@ -26,13 +27,18 @@ function listNames(names) {
 
 function listNotices({ fileDataset, match, affectedChartNames, mismatchCount, notices }, mode) {
   const isAppending = mode === 'append';
-  const [newNames, missingNames] = [match.newColumns, match.missingColumns].map((columns) =>
-    columns.map(({ name }) => name),
-  );
+  const [newNames, missingNames, reorderedNames] = [
+    match.newColumns,
+    match.missingColumns,
+    listReorderedDateColumns(match),
+  ].map((columns) => columns.map(({ name }) => name));
   const warnings = [
     missingNames.length > 0 &&
       `Missing from the file, so left empty in ${isAppending ? 'the new rows' : 'every row'}: ${listNames(missingNames)}.`,
     affectedChartNames.length > 0 && `Charts that use a missing column: ${listNames(affectedChartNames)}.`,
+    isAppending &&
+      reorderedNames.length > 0 &&
+      `The file has day and month in the other order in ${listNames(reorderedNames)}, so its dates are rewritten to match. If the dataset has them the wrong way round, change the column’s date order first.`,
     mismatchCount > 0 &&
       `The file has ${formatCount(mismatchCount, 'cell')} of another type than the column’s. The grid will mark them.`,
   ];

@@ -1,3 +1,4 @@
+import { applyColumnName } from '../../analysis/columnMatching';
 import { createFormatDetector } from '../../analysis/detection/resolveColumns';
 import { saveColumns } from '../../database/columnRepository';
 import { updateDataset } from '../../database/datasetRepository';
@@ -12,22 +13,23 @@ const SAMPLE_CELL_COUNT = 500;
 /** Renames columns and changes how their cells are read. The cells' text never changes. */
 export function createColumnEditing({ adapters, database, changes, services }) {
   // `beforeCommit(transaction, dataset)` sees the changed columns, and can still roll them back.
-  async function updateColumn(datasetId, columnId, fields, beforeCommit) {
+  async function updateColumn(datasetId, columnId, changeColumn, beforeCommit) {
     await database.runTransaction(async (transaction) => {
       const dataset = await readDataset(transaction, datasetId);
       const columns = dataset.columns.map((column) =>
-        column.id === columnId ? { ...column, ...fields } : column,
+        column.id === columnId ? changeColumn(column) : column,
       );
       await saveColumns(transaction, datasetId, columns);
       await beforeCommit(transaction, { ...dataset, columns });
-      await updateDataset(transaction, datasetId, { hasEdits: true });
+      await updateDataset(transaction, datasetId);
     });
     changes.reportChange('datasets');
   }
 
   async function renameColumn(datasetId, columnId, typedName) {
     const name = validateName(typedName);
-    await updateColumn(datasetId, columnId, { name }, (transaction, { columns }) => {
+    const changeName = (column) => applyColumnName(column, name);
+    await updateColumn(datasetId, columnId, changeName, (transaction, { columns }) => {
       if (columns.filter((column) => column.name.toLowerCase() === name.toLowerCase()).length > 1) {
         throw new AppError('DUPLICATE_COLUMN_NAME', `column name "${name}" is not unique`, { name });
       }
@@ -36,7 +38,12 @@ export function createColumnEditing({ adapters, database, changes, services }) {
 
   /** Parses every row again in one transaction, so a failure or an aborted `signal` changes nothing. */
   function changeColumnType(datasetId, columnId, { type, format }, taskOptions) {
-    return updateColumn(datasetId, columnId, { type, format }, (transaction, dataset) =>
+    const changeType = (column) => ({
+      ...column,
+      type,
+      format: { ...format, headerName: column.format.headerName },
+    });
+    return updateColumn(datasetId, columnId, changeType, (transaction, dataset) =>
       reparseRows(transaction, dataset, taskOptions),
     );
   }

@@ -4,6 +4,7 @@ import { updateDataset } from '../../database/datasetRepository';
 import { deleteRow as deleteStoredRow, listRowsByIndex, saveRows } from '../../database/rowRepository';
 import { AppError } from '../../utils/AppError';
 import { MAX_ROW_COUNT } from '../../utils/limits';
+import { openTotalsRow } from './openTotalsRow';
 import { readDataset, readRowCells } from './readRecords';
 
 const MAX_UNDO_STEP_COUNT = 100;
@@ -14,22 +15,42 @@ function applyEdits(columns, cells, edits) {
   );
 }
 
-// A row change is `{ rowIndex, cells, fields }`: the row's cells, or null to delete it, and the
-// dataset's fields that follow from that.
-async function writeRowChange(transaction, dataset, { rowIndex, cells, fields }) {
-  if (cells)
-    await saveRows(transaction, dataset.id, rowIndex, [[cells, createRowParser(dataset.columns)(cells)]]);
-  else await deleteStoredRow(transaction, dataset.id, rowIndex);
+// A row change is `{ rows, fields }`: the `{ index, cells }` to store, with null cells for a row to
+// delete, and the dataset's fields that follow from that. The first row is the one that the user changed.
+async function writeRowChange(transaction, dataset, { rows, fields }) {
+  const parseRow = createRowParser(dataset.columns);
+  for (const { index, cells } of rows) {
+    if (cells) await saveRows(transaction, dataset.id, index, [[cells, parseRow(cells)]]);
+    else await deleteStoredRow(transaction, dataset.id, index);
+  }
   await updateDataset(transaction, dataset.id, fields);
 }
 
-async function readInverseChange(transaction, dataset, rowIndex) {
-  const [row] = await listRowsByIndex(transaction, dataset.id, [rowIndex]);
+async function readInverseChange(transaction, dataset, { rows }) {
+  const rowIndexes = rows.map(({ index }) => index);
+  const storedRows = await listRowsByIndex(transaction, dataset.id, rowIndexes);
   const { rowCount, nextRowIndex, totalsRowIndex, hasEdits } = dataset;
   return {
-    rowIndex,
-    cells: row?.cells ?? null,
+    rows: rowIndexes.map((index) => storedRows.find((row) => row.index === index) ?? { index, cells: null }),
     fields: { rowCount, nextRowIndex, totalsRowIndex, hasEdits },
+  };
+}
+
+/** Extends the `change` of one row to the totals row, which is recalculated and stays below a new row. */
+async function includeTotalsRow(transaction, dataset, change) {
+  const [row] = change.rows;
+  const totalsRow = row.index === dataset.totalsRowIndex ? null : await openTotalsRow(transaction, dataset);
+  if (!totalsRow) return change;
+  const [storedRow] = await listRowsByIndex(transaction, dataset.id, [row.index]);
+  if (storedRow) totalsRow.removeRow(storedRow.cells);
+  if (row.cells) totalsRow.addRow(row.cells);
+  const cells = totalsRow.getCells();
+  if (storedRow) return { ...change, rows: [row, { index: totalsRow.index, cells }] };
+
+  const totalsRowIndex = row.index + 1;
+  return {
+    rows: [row, { index: totalsRow.index, cells: null }, { index: totalsRowIndex, cells }],
+    fields: { ...change.fields, totalsRowIndex, nextRowIndex: totalsRowIndex + 1 },
   };
 }
 
@@ -50,7 +71,7 @@ export function createRowEditing({ database, changes }) {
       const { change, undoSteps } = await planChange(transaction, dataset);
       await writeRowChange(transaction, dataset, change);
       const { revision } = await readDataset(transaction, datasetId);
-      return { rowIndex: change.rowIndex, history: { revision, undoSteps } };
+      return { rowIndex: change.rows[0].index, history: { revision, undoSteps } };
     });
     historiesById.set(datasetId, history);
     changes.reportChange('datasets');
@@ -59,8 +80,8 @@ export function createRowEditing({ database, changes }) {
 
   function commitEdit(datasetId, kind, buildChange) {
     return commitChange(datasetId, async (transaction, dataset) => {
-      const change = await buildChange(transaction, dataset);
-      const undoStep = { kind, change: await readInverseChange(transaction, dataset, change.rowIndex) };
+      const change = await includeTotalsRow(transaction, dataset, await buildChange(transaction, dataset));
+      const undoStep = { kind, change: await readInverseChange(transaction, dataset, change) };
       return {
         change: { ...change, fields: { ...change.fields, hasEdits: true } },
         undoSteps: [...listUndoSteps(dataset), undoStep].slice(-MAX_UNDO_STEP_COUNT),
@@ -70,10 +91,10 @@ export function createRowEditing({ database, changes }) {
 
   /** Only the edited cells are validated, so an existing mismatch does not block the save. */
   const updateRow = (datasetId, rowIndex, edits) =>
-    commitEdit(datasetId, 'update', async (transaction, dataset) => ({
-      rowIndex,
-      cells: applyEdits(dataset.columns, await readRowCells(transaction, datasetId, rowIndex), edits),
-    }));
+    commitEdit(datasetId, 'update', async (transaction, dataset) => {
+      const cells = applyEdits(dataset.columns, await readRowCells(transaction, datasetId, rowIndex), edits);
+      return { rows: [{ index: rowIndex, cells }] };
+    });
 
   /** Appends a row and resolves to its index. */
   const addRow = (datasetId, edits) =>
@@ -82,8 +103,7 @@ export function createRowEditing({ database, changes }) {
         throw new AppError('DATASET_FULL', `rowCount ${rowCount} has reached MAX_ROW_COUNT ${MAX_ROW_COUNT}`);
       }
       return {
-        rowIndex: nextRowIndex,
-        cells: applyEdits(columns, [], edits),
+        rows: [{ index: nextRowIndex, cells: applyEdits(columns, [], edits) }],
         fields: { rowCount: rowCount + 1, nextRowIndex: nextRowIndex + 1 },
       };
     });
@@ -92,8 +112,7 @@ export function createRowEditing({ database, changes }) {
     commitEdit(datasetId, 'delete', async (transaction, { rowCount, totalsRowIndex }) => {
       await readRowCells(transaction, datasetId, rowIndex);
       return {
-        rowIndex,
-        cells: null,
+        rows: [{ index: rowIndex, cells: null }],
         fields: {
           rowCount: rowCount - 1,
           totalsRowIndex: totalsRowIndex === rowIndex ? null : totalsRowIndex,

@@ -87,7 +87,42 @@ test('deleting a row twice lowers the row count once', async () => {
   expect((await table.getDataset()).rowCount).toBe(2);
 });
 
-test('statistics count a row that is added after the totals row, but not the totals row', async () => {
+test('the totals row follows an edit', async () => {
+  const table = await openTable({ totalsRowIndex: 2 });
+  await table.updateRow(1, { cost: '0.1' });
+  expect((await table.listCells())[2]).toEqual(['Total', '3.1']);
+});
+
+test('the totals row follows a deletion, without rounding error', async () => {
+  const table = await openTable({ totalsRowIndex: 2 });
+  await table.updateRow(1, { cost: '0.1' });
+  await table.deleteRow(0);
+  expect((await table.listCells())[1]).toEqual(['Total', '0.1']);
+});
+
+test('the totals row moves below a new row and includes it', async () => {
+  const table = await openTable({ totalsRowIndex: 2 });
+  await table.addRow({ item: 'jam', cost: '10' });
+  expect((await table.listCells()).slice(2)).toEqual([
+    ['jam', '10'],
+    ['Total', '13'],
+  ]);
+});
+
+test('a figure of the totals row that is no sum stays as it is', async () => {
+  const table = await openTable({ totalsRowIndex: 2 });
+  await table.updateRow(2, { cost: '1.5' });
+  await table.updateRow(0, { cost: '4' });
+  expect((await table.listCells())[2]).toEqual(['Total', '1.5']);
+});
+
+test('a totals row that the user counts as data stays as it is', async () => {
+  const table = await openTable({ totalsRowIndex: 2, includesTotalsRow: true });
+  await table.addRow({ cost: '10' });
+  expect((await table.listCells())[2]).toEqual(['Total', '3']);
+});
+
+test('statistics count a new row, but not the totals row', async () => {
   const table = await openTable({ totalsRowIndex: 2 });
   await table.addRow({ cost: '10' });
   const dataset = await table.getDataset();
@@ -108,7 +143,7 @@ test('undoing every edit restores the rows and the dataset', async () => {
   const { revision, updatedAt, ...fieldsBefore } = await table.getDataset();
   await table.updateRow(1, { cost: '4' });
   await table.addRow({ item: 'jam' });
-  await table.deleteRow(2);
+  await table.deleteRow((await table.getDataset()).totalsRowIndex);
 
   for (let step = 0; step < 3; step += 1) await table.undoLastEdit();
 

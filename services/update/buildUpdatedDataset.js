@@ -6,6 +6,7 @@ import { saveRows, updateRows } from '../../database/rowRepository';
 import { AppError } from '../../utils/AppError';
 import { MAX_ROW_COUNT } from '../../utils/limits';
 import { scaleProgress } from '../../utils/scaleProgress';
+import { openTotalsRow } from '../data/openTotalsRow';
 import { forEachRowBatch } from '../rowBatches';
 
 /**
@@ -32,14 +33,23 @@ export async function buildUpdatedDataset(database, id, update, settings, option
   const { rowCount, refusal } = summarizeUpdate(update, settings);
   if (refusal) throw refusal;
   const isAppending = settings.mode === 'append';
-  const { sourceType, sheetName, totalsRowIndex, hasEdits } = isAppending ? dataset : fileDataset;
+  const { sourceType, sheetName, hasEdits } = isAppending ? dataset : fileDataset;
   const parseRow = createRowParser(match.columns);
   const convertCells = createRowConverter(match);
   const padding = match.newColumns.map(() => '');
+  const totalsRow = isAppending ? await openTotalsRow(database, dataset) : null;
+  let { totalsRowIndex } = isAppending ? dataset : fileDataset;
   let nextRowIndex = isAppending ? dataset.nextRowIndex : 0;
 
   const toKeptRow = ({ index, cells }) => [index, [...cells, ...padding], parseRow([...cells, ...padding])];
-  const copyStoredRows = (rows) => updateRows(database, id, rows.map(toKeptRow));
+  const copyStoredRows = (rows) =>
+    updateRows(database, id, rows.filter(({ index }) => index !== totalsRow?.index).map(toKeptRow));
+
+  async function addRows(rows) {
+    const pairs = rows.map((cells) => [cells, parseRow(cells)]);
+    await saveRows(database, id, nextRowIndex, pairs);
+    nextRowIndex += rows.length;
+  }
 
   // Appended, the file's totals row would count as data.
   const isSkipped = ({ index }) =>
@@ -47,20 +57,20 @@ export async function buildUpdatedDataset(database, id, update, settings, option
     (index === fileDataset.totalsRowIndex || (settings.skipsKnownRows && knownRowIndexes.has(index)));
   async function copyFileRows(rows) {
     const addedRows = rows.filter((row) => !isSkipped(row)).map((row) => convertCells(row.cells));
-    await saveRows(
-      database,
-      id,
-      nextRowIndex,
-      addedRows.map((cells) => [cells, parseRow(cells)]),
-    );
-    nextRowIndex += addedRows.length;
+    if (totalsRow) addedRows.forEach(totalsRow.addRow);
+    await addRows(addedRows);
   }
 
-  await insertDataset(database, { ...dataset, id, sourceType, sheetName });
+  // A sample that holds the user's rows must not be deleted with the samples.
+  await insertDataset(database, { ...dataset, id, sourceType, sheetName, isSample: false });
   await saveColumns(database, id, match.columns);
   const keptFraction = isAppending ? 0.5 : 0;
   if (isAppending)
     await forEachRowBatch(database, dataset, copyStoredRows, scaleProgress(options, 0, keptFraction));
   await forEachRowBatch(database, fileDataset, copyFileRows, scaleProgress(options, keptFraction, 1));
+  if (totalsRow) {
+    totalsRowIndex = nextRowIndex;
+    await addRows([[...totalsRow.getCells(), ...padding]]);
+  }
   await updateDataset(database, id, { rowCount, nextRowIndex, totalsRowIndex, hasEdits });
 }

@@ -10,7 +10,7 @@ import { readHiddenDataset } from './readHiddenDataset';
 import { stageUpdate } from './stageUpdate';
 
 async function moveContents(transaction, source, targetId, { signal, onProgress }) {
-  const { sourceType, sheetName, rowCount, nextRowIndex, totalsRowIndex, hasEdits } = source;
+  const { sourceType, sheetName, rowCount, nextRowIndex, totalsRowIndex, hasEdits, isSample } = source;
   const batchRowCount = getBatchRowCount(source.columns.length);
   for (let rowIndex = 0; rowIndex < nextRowIndex; rowIndex += batchRowCount) {
     await moveRowRange(transaction, source.id, targetId, rowIndex, batchRowCount);
@@ -25,6 +25,7 @@ async function moveContents(transaction, source, targetId, { signal, onProgress 
     nextRowIndex,
     totalsRowIndex,
     hasEdits,
+    isSample,
   });
 }
 

@@ -56,6 +56,31 @@ describe('appending', () => {
     ).toHaveLength(3);
   });
 
+  test('moves the totals row of the dataset below the new rows, and includes them in it', async () => {
+    expect((await listUpdatedCells(`${SALES_CSV}Total,8\n`, 'item,total\nham,7\n', APPEND)).slice(2)).toEqual(
+      [
+        ['ham', '7'],
+        ['Total', '15'],
+      ],
+    );
+  });
+
+  test('recognizes the totals row of a file with one other row', async () => {
+    expect(
+      await listUpdatedCells(`${SALES_CSV}Total,8\n`, 'item,total\nham,7\nTotal,7\n', APPEND),
+    ).toHaveLength(4);
+  });
+
+  test('tells apart the same clock time at two UTC offsets', async () => {
+    const createCsv = (offset) => `at,n\n2024-11-03T01:30${offset},1\n`;
+
+    expect(await listUpdatedCells(createCsv('-04:00'), createCsv('-05:00'), APPEND)).toHaveLength(2);
+  });
+
+  test('recognizes a row whose text got an apostrophe in a CSV export', async () => {
+    expect(await listUpdatedCells('balls,n\n-5-6-,1\n', "balls,n\n'-5-6-,1\n", APPEND)).toHaveLength(1);
+  });
+
   test('pads the stored rows for a new column', async () => {
     expect(await listUpdatedCells('item\ntea\n', 'item,shop\nham,north\n', APPEND)).toEqual([
       ['tea', ''],
@@ -105,6 +130,42 @@ describe('columns', () => {
     ]);
   });
 
+  test.each([
+    ['its own decimal separator', 'a;b\n1.5;2,5\n', 'a;b\n1.234;1.234\n', [['1.234', '1.234']]],
+    [
+      'its own date order',
+      'a,b\n25/01/2024,01/25/2024\n',
+      'a,b\n03/02/2024,03/02/2024\n',
+      [['03/02/2024', '03/02/2024']],
+    ],
+    [
+      'a leading two-digit year',
+      'day,n\n24/01/05,1\n24/02/28,2\n',
+      'day,n\n24/03/05,3\n',
+      [['24/03/05', '3']],
+    ],
+    ['the separator that the rest of the file shows', 'a,b\n1.5,2\n', 'a;b\n1,5;1.234\n', [['1.5', '1234']]],
+  ])(
+    'that fit several formats are read with %s',
+    async (description, storedContent, newerContent, expectedRows) => {
+      expect(await listUpdatedCells(storedContent, newerContent, REPLACE)).toEqual(expectedRows);
+    },
+  );
+
+  test.each(['total', 'Revenue'])('that were renamed and retyped match the name "%s"', async (name) => {
+    const { adapters, services, dataset } = await stageContent(SALES_CSV, SALES_CSV);
+    const columnId = dataset.columns[1].id;
+    await services.data.renameColumn(dataset.id, columnId, 'Revenue');
+    await services.data.changeColumnType(dataset.id, columnId, { type: 'text', format: {} });
+
+    const { match } = await services.updates.stageUpdate(
+      dataset.id,
+      createPickedFile(adapters, 'newer', `item,${name}\nham,7\n`),
+    );
+
+    expect(match).toMatchObject({ newColumns: [], missingColumns: [] });
+  });
+
   test('that are missing name the charts that use them', async () => {
     const { adapters, services, dataset } = await stageContent(SALES_CSV, SALES_CSV);
     const [item, total] = dataset.columns;
@@ -145,6 +206,26 @@ test('the sheet that the dataset came from is read from a newer workbook', async
 
 test('a staged file does not appear among the datasets', async () => {
   const { services } = await stageContent(SALES_CSV, SALES_CSV);
+
+  expect(await services.datasets.listDatasets()).toHaveLength(1);
+});
+
+test('an updated sample is not deleted with the samples', async () => {
+  const { adapters, services } = await openTestServices();
+  const datasetId = await services.datasets.createDataset({
+    name: 'Sample',
+    sourceType: 'simulated',
+    isSample: true,
+    columns: [{ name: 'item', type: 'text' }],
+    rows: [['tea']],
+  });
+  const update = await services.updates.stageUpdate(
+    datasetId,
+    createPickedFile(adapters, 'newer', SALES_CSV),
+  );
+  await services.updates.applyUpdate(update, REPLACE);
+
+  await services.samples.deleteSamples();
 
   expect(await services.datasets.listDatasets()).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import {
+  createColumnOverrides,
   createRowConverter,
   createRowKeyReader,
-  findNamesake,
   matchColumns,
 } from '../../analysis/columnMatching';
 import { createValueParser, isEmptyCell } from '../../analysis/values';
@@ -9,29 +9,30 @@ import { deleteDataset } from '../../database/datasetRepository';
 import { AppError } from '../../utils/AppError';
 import { MAX_COLUMN_COUNT } from '../../utils/limits';
 import { scaleProgress } from '../../utils/scaleProgress';
+import { getExcludedRowIndex } from '../createViewService';
+import { readRowCells } from '../data/readRecords';
 import { forEachRowBatch } from '../rowBatches';
 import { readHiddenDataset } from './readHiddenDataset';
 
-// The dataset's own sheet, header choice and formats are the defaults for reading the newer file.
+// The dataset's own sheet and header choice are the defaults for reading the newer file.
 async function previewLikeDataset(imports, dataset, file, choices, signal) {
-  const formats = dataset.columns.map(({ format }) => format);
-  const options = {
-    hasHeader: dataset.hasHeader,
-    dateOrder: formats.find(({ dateOrder }) => dateOrder && dateOrder !== 'ymd')?.dateOrder,
-    decimalSeparator: formats.find(({ decimalSeparator }) => decimalSeparator)?.decimalSeparator,
-    ...choices,
-  };
+  const options = { hasHeader: dataset.hasHeader, ...choices };
   const { sheets } = await imports.previewFile(file, options, { signal });
   options.sheetName ??= sheets.find(({ name, isEmpty }) => name === dataset.sheetName && !isEmpty)?.name;
   return { options, preview: await imports.previewFile(file, options, { signal }) };
 }
 
-function overrideMatchingTypes(dataset, { columns, firstColumnIndex }) {
-  const overrides = columns.flatMap(({ name, index }) => {
-    const column = findNamesake(dataset.columns, name);
-    return column ? [[firstColumnIndex + index, { type: column.type }]] : [];
-  });
-  return Object.fromEntries(overrides);
+// The import needs two rows above a totals row, and a newer export may have only one.
+async function findTotalsRowIndex(database, dataset, fileDataset, match) {
+  const totalsRowIndex = getExcludedRowIndex(dataset);
+  if (fileDataset.totalsRowIndex !== null || totalsRowIndex === null || fileDataset.rowCount === 0)
+    return fileDataset.totalsRowIndex;
+  const lastRowIndex = fileDataset.rowCount - 1;
+  const totalsCells = await readRowCells(database, dataset.id, totalsRowIndex);
+  const lastCells = createRowConverter(match)(await readRowCells(database, fileDataset.id, lastRowIndex));
+  const getLabel = (cells) =>
+    dataset.columns.flatMap(({ type, index }) => (type === 'number' ? [] : cells[index].trim())).join('');
+  return getLabel(totalsCells) !== '' && getLabel(lastCells) === getLabel(totalsCells) ? lastRowIndex : null;
 }
 
 // Each stored row accounts for one row of the file, so a row that really occurs twice is kept twice.
@@ -103,7 +104,7 @@ export async function stageUpdate({ database, services }, datasetId, file, choic
   );
   const overview = { sheets: preview.sheets, sheetName: preview.sheetName };
   if (preview.error) return { ...overview, error: preview.error };
-  const columnOverrides = overrideMatchingTypes(dataset, preview);
+  const columnOverrides = createColumnOverrides(dataset.columns, preview);
   if (Object.keys(columnOverrides).length === 0) {
     return {
       ...overview,
@@ -118,14 +119,16 @@ export async function stageUpdate({ database, services }, datasetId, file, choic
     notices,
   } = await services.imports.importFile(file, importOptions, scaleProgress(taskOptions, 0, 0.5));
   try {
-    const fileDataset = await readHiddenDataset(database, fileDatasetId);
-    const match = matchColumns(dataset.columns, fileDataset.columns);
+    const importedDataset = await readHiddenDataset(database, fileDatasetId);
+    const match = matchColumns(dataset.columns, importedDataset.columns);
     if (match.columns.length > MAX_COLUMN_COUNT) {
       throw new AppError(
         'UPDATE_TOO_WIDE',
         `columnCount ${match.columns.length} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`,
       );
     }
+    const totalsRowIndex = await findTotalsRowIndex(database, dataset, importedDataset, match);
+    const fileDataset = { ...importedDataset, totalsRowIndex };
     const comparison = await compareRows(
       database,
       dataset,

@@ -2,13 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, openDataset, press, queuePickedFile } from '../support/app';
 
-async function chooseNewerFile(content, prepare) {
-  const { adapters } = await launchApp({ files: { 'sales.csv': 'item,total\ntea,3\njam,5\n' }, prepare });
+async function chooseNewerFile(content, prepare, storedContent = 'item,total\ntea,3\njam,5\n') {
+  const { adapters } = await launchApp({ files: { 'sales.csv': storedContent }, prepare });
   queuePickedFile(adapters, 'newer.csv', content);
   await openDataset('sales');
   await press('More actions');
   await press('Update from file');
   await press('Choose a file');
+}
+
+async function deleteFirstRow({ services }) {
+  const [dataset] = await services.datasets.listDatasets();
+  await services.data.deleteRow(dataset.id, 0);
 }
 
 test('appending adds only the new rows to the grid', async () => {
@@ -38,15 +43,23 @@ test('the preview names new and missing columns', async () => {
 });
 
 test('replacing an edited dataset warns first', async () => {
-  async function deleteFirstRow({ services }) {
-    const [dataset] = await services.datasets.listDatasets();
-    await services.data.deleteRow(dataset.id, 0);
-  }
   await chooseNewerFile('item,total\nham,7\n', deleteFirstRow);
 
   await press('Replace', 'radio');
 
   expect(await screen.findByText(/Replacing its rows removes those edits/)).toBeOnTheScreen();
+});
+
+test('appending a file that still has a deleted row warns first', async () => {
+  await chooseNewerFile('item,total\ntea,3\njam,5\n', deleteFirstRow);
+
+  expect(await screen.findByText(/changed or deleted counts as new/)).toBeOnTheScreen();
+});
+
+test('appending dates in the other order warns first', async () => {
+  await chooseNewerFile('day,n\n25/01/2024,1\n', undefined, 'day,n\n01/02/2024,1\n');
+
+  expect(await screen.findByText(/day and month in the other order in “day”/)).toBeOnTheScreen();
 });
 
 test('a broken file names its line', async () => {
