@@ -1,5 +1,5 @@
 import { MAX_ROW_COUNT } from '../../utils/limits';
-import { isEmptyMarker } from '../values';
+import { EMPTY_MARKERS, parsePlainCells, startsWithTextWord } from '../values';
 import { parseCoordinate } from '../values/coordinates';
 import { evaluateDate, parseIsoDay, splitDate } from '../values/dates';
 import { evaluateNumber, isCode, parsePlainNumber, splitNumber } from '../values/numbers';
@@ -93,41 +93,75 @@ function addDate(profile, text) {
   return true;
 }
 
-function addPlainNumber(profile, cell) {
+function addIsoDay(profile, cell) {
   profile.filledCount += 1;
-  profile.pointCount += 1;
-  profile.coordinateCount += 1;
-  const pointIndex = cell.indexOf('.');
-  if (pointIndex === -1) {
-    profile.commaCount += 1;
-    if (isCode(cell)) profile.hasCode = true;
-    return;
-  }
-  profile.fractionCount += 1;
-  profile.separatorExample ??= cell;
-  if (cell.length - pointIndex === 4 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
+  // The first date sets the column's style.
+  if (profile.dateStyle === null) addDate(profile, cell);
+  else profile.fixedDateCount += 1;
 }
 
-/** Counts the text `cell` in `profile`. */
-export function addCell(profile, cell) {
-  if (profile.textCount > profile.maxTextCount) return;
-  if (parsePlainNumber(cell) !== null) {
-    addPlainNumber(profile, cell);
-    return;
-  }
-  if (profile.dateStyle !== null && parseIsoDay(cell) !== null) {
-    profile.filledCount += 1;
-    profile.fixedDateCount += 1;
-    return;
-  }
+function addOtherCell(profile, cell) {
   const text = cell.trim();
-  if (isEmptyMarker(text)) return;
+  const lowerCaseText = text.toLowerCase();
+  if (EMPTY_MARKERS.has(lowerCaseText)) return;
   profile.filledCount += 1;
+  if (startsWithTextWord(lowerCaseText)) {
+    profile.textCount += 1;
+    return;
+  }
   const isCoordinate =
     profile.coordinateType !== null && parseCoordinate(text, profile.coordinateType) !== null;
   if (isCoordinate) profile.coordinateCount += 1;
   const isValue = DIGIT_PATTERN.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
   if (!isValue && !isCoordinate) profile.textCount += 1;
+}
+
+/** Whether `profile` holds so much text that no further cell can change its type. */
+export const isTextCertain = (profile) => profile.textCount > profile.maxTextCount;
+
+function addIsoDayColumn(profile, cells, values) {
+  cells.forEach((cell, index) => (values[index] === null ? addOtherCell(profile, cell) : addIsoDay(profile, cell)));
+}
+
+function addDecimalColumn(profile, cells, values) {
+  let integerCount = 0;
+  let fractionCount = 0;
+  for (let index = 0; index < cells.length; index += 1) {
+    const cell = cells[index];
+    if (values[index] === null) {
+      addOtherCell(profile, cell);
+      continue;
+    }
+    const pointIndex = cell.indexOf('.');
+    if (pointIndex === -1) {
+      integerCount += 1;
+      if (isCode(cell)) profile.hasCode = true;
+      continue;
+    }
+    if (fractionCount === 0) profile.separatorExample ??= cell;
+    fractionCount += 1;
+    if (cell.length - pointIndex === 4 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
+  }
+  profile.filledCount += integerCount + fractionCount;
+  profile.pointCount += integerCount + fractionCount;
+  profile.coordinateCount += integerCount + fractionCount;
+  profile.commaCount += integerCount;
+  profile.fractionCount += fractionCount;
+}
+
+/** Counts the text `cell` in `profile`. */
+export function addCell(profile, cell) {
+  if (isTextCertain(profile)) return;
+  if (parseIsoDay(cell) === null) addDecimalColumn(profile, [cell], [parsePlainNumber(cell)]);
+  else addIsoDay(profile, cell);
+}
+
+/** Counts one or more text `cells` in `profile`, and returns their result of `parsePlainCells`. */
+export function addCells(profile, cells) {
+  const plainColumn = parsePlainCells(cells);
+  const addColumn = plainColumn.form === 'isoDay' ? addIsoDayColumn : addDecimalColumn;
+  addColumn(profile, cells, plainColumn.values);
+  return plainColumn;
 }
 
 /** Counts a workbook's typed number, which fits either decimal separator. */

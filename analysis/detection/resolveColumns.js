@@ -1,4 +1,4 @@
-import { addCell, createColumnProfile, DATE_ORDERS, MIN_MATCH_RATIO } from './columnProfile';
+import { addCell, createColumnProfile, DATE_ORDERS, isTextCertain, MIN_MATCH_RATIO } from './columnProfile';
 
 const MONTH_FIRST_REGIONS = new Set(['US', 'PH', 'FM', 'MH', 'PW', 'PR', 'GU', 'AS', 'VI', 'MP']);
 
@@ -10,7 +10,7 @@ function getDateCount({ fixedDateCount, datesByOrder }) {
 
 function detectType(profile) {
   const isMatch = (count) => count > 0 && count / profile.filledCount >= MIN_MATCH_RATIO;
-  if (profile.textCount > profile.maxTextCount) return 'text';
+  if (isTextCertain(profile)) return 'text';
   if (profile.coordinateType && isMatch(profile.coordinateCount)) return profile.coordinateType;
   if (isMatch(getNumberCount(profile))) {
     const isIntegerColumn = isMatch(getNumberCount(profile) - profile.fractionCount);

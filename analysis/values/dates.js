@@ -12,11 +12,16 @@ const MONTHS_BY_NAME = new Map([
   ['sept', 9],
 ]);
 
+const WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+/** The first three letters, in lower case, of each word that can start a date. */
+export const DATE_WORD_PREFIXES = [...WEEKDAY_PREFIXES, ...SHORT_MONTH_NAMES.map((name) => name.toLowerCase())];
+
 const NUMERIC_PATTERN = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})(\D.*)?$/;
 // As in Hungary, Korea, Japan and China.
 const SUFFIXED_PATTERN = /^(\d{4})[.年년] ?(\d\d?)[.月월] ?(\d\d?)[.日일](\s.*)?$/;
 const YEAR_MONTH_PATTERN = /^(\d{4})([-/])(\d\d)$/;
-const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
+const WEEKDAY_PATTERN = new RegExp(`^(?:${WEEKDAY_PREFIXES.join('|')})[a-z]*\\.?,?\\s+`, 'i');
 const DAY_FIRST_PATTERN = /^(\d{1,4})(?:st|nd|rd|th|\.)?([-/ ]?)([a-z]{3,9})[.,]?[-/ ]?(\d{1,4})(\D.*)?$/i;
 const MONTH_FIRST_PATTERN =
   /^([a-z]{3,9})\.?([-/ ])(?:(\d\d?)(?:st|nd|rd|th)?(?:, ?|[-/ ]))?(\d{4}|\d\d)(\D.*)?$/i;

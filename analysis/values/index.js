@@ -1,6 +1,6 @@
 import { parseCoordinate } from './coordinates';
-import { formatDateCell, parseDate, parseDateWithInstant } from './dates';
-import { formatNumberCell, parseNumber } from './numbers';
+import { DATE_WORD_PREFIXES, formatDateCell, parseDate, parseDateWithInstant, parseIsoDay } from './dates';
+import { CURRENCY_CODES, formatNumberCell, parseNumber, parsePlainNumbers } from './numbers';
 
 // A column is `{ id, index, name, type, format }`. `format` may hold:
 //   decimalSeparator  '.' or ','
@@ -39,6 +39,14 @@ export const EMPTY_MARKERS = new Set([
   ...WORKBOOK_ERRORS,
 ]);
 
+const VALUE_WORD_PREFIXES = new Set([...DATE_WORD_PREFIXES, ...CURRENCY_CODES.toLowerCase().split('|')]);
+
+const isLetter = (character) => character >= 'a' && character <= 'z';
+
+/** Whether trimmed `lowerCaseText` starts with a word that no number, date or coordinate starts with. */
+export const startsWithTextWord = (lowerCaseText) =>
+  isLetter(lowerCaseText[0]) && isLetter(lowerCaseText[2]) && !VALUE_WORD_PREFIXES.has(lowerCaseText.slice(0, 3));
+
 export const isNumericType = (type) => type === 'number' || type === 'lat' || type === 'lon';
 
 /** Whether trimmed `text` is blank or stands for a missing value, as "N/A" does. */
@@ -75,6 +83,41 @@ export function createRowParser(columns) {
     const values = new Array(parsers.length);
     for (let index = 0; index < values.length; index += 1) values[index] = parsers[index](cells[index]);
     return values;
+  };
+}
+
+/**
+ * Parses the commonest forms among one column's `cells`, which import then uses for both detection
+ * and storage. Returns `{ form, values }`: `form` is 'isoDay' or 'decimal', and other cells give null.
+ */
+export function parsePlainCells(cells) {
+  return parseIsoDay(cells[0]) === null
+    ? { form: 'decimal', values: parsePlainNumbers(cells) }
+    : { form: 'isoDay', values: cells.map(parseIsoDay) };
+}
+
+/** Whether a result of `parsePlainCells` in `form` equals the stored value in `column`. */
+function isStoredForm(form, { type, format }) {
+  if (form === 'isoDay') return type === 'date' && !format.hasOffsets;
+  return form === 'decimal' && isNumericType(type) && format.decimalSeparator !== ',';
+}
+
+/**
+ * Returns `parseRows(rows, plainColumns)`, which gives the `parsed_values` of each row of cells.
+ * `plainColumns` may hold a column's result of `parsePlainCells`, whose values are not parsed again.
+ */
+export function createBatchParser(columns) {
+  const parsers = columns.map(createStoredValueParser);
+  return (rows, plainColumns) => {
+    const parsedRows = rows.map(() => new Array(columns.length));
+    parsers.forEach((parseValue, index) => {
+      const plainColumn = plainColumns[index];
+      const values = plainColumn && isStoredForm(plainColumn.form, columns[index]) ? plainColumn.values : null;
+      for (let position = 0; position < rows.length; position += 1) {
+        parsedRows[position][index] = values?.[position] ?? parseValue(rows[position][index]);
+      }
+    });
+    return parsedRows;
   };
 }
 

@@ -1,4 +1,4 @@
-const CURRENCY_CODES =
+export const CURRENCY_CODES =
   'USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|HKD|SGD|INR|BRL|MXN|SEK|NOK|DKK|PLN|CZK|HUF|RUB|TRY|ZAR|KRW';
 const CURRENCY = `[A-Z]{0,2}\\$|[€£¥￥₹₩₽₺₪₫₱₴₦฿₿円元원]|${CURRENCY_CODES}|kr\\.?|zł|Kč|Ft|Rs\\.?|Rp|Fr\\.`;
 const SIGN = '[-+−–]';
@@ -16,6 +16,8 @@ const CODE_PATTERN = /^(?:0\d{2,}|\+\d{10,}|-?\d{16,})$/;
 // Excel's accounting format writes zero as a dash beside the currency.
 const ACCOUNTING_ZERO_PATTERN = new RegExp(`^(?:(?:${CURRENCY})\\s*-|-\\s*(?:${CURRENCY}))$`);
 const FULL_WIDTH_DIGIT_PATTERN = /[０-９]/;
+// `Number` also accepts spaces, a plus sign, exponents and other bases, which a bare decimal lacks.
+const PLAIN_CHARACTERS_PATTERN = /^[\d.-]*$/;
 // Up to this many digits, dividing an integer by a power of ten rounds as `Number` does.
 const MAX_EXACT_DIGIT_COUNT = 15;
 const [MINUS, POINT, ZERO] = ['-', '.', '0'].map((character) => character.charCodeAt(0));
@@ -55,7 +57,7 @@ export function evaluateNumber({ digits, exponent, isNegative }, decimalSeparato
 
 /**
  * Returns the value of `text` if it is a short bare decimal such as "-12.5", and otherwise null. Most
- * cells are, and in Hermes this loop is twice as fast as `Number` or a regular expression.
+ * cells are, and in Hermes this loop is faster than one call of a regular expression.
  */
 export function parsePlainNumber(text) {
   const { length } = text;
@@ -74,6 +76,22 @@ export function parsePlainNumber(text) {
   }
   if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return null;
   return (isNegative ? 0 - digits : digits) / (divisor || 1);
+}
+
+/**
+ * Returns the value of each bare decimal among `cells`, and null for the others. One match over the
+ * joined cells costs little, and after it the native conversion is several times faster than a loop.
+ */
+export function parsePlainNumbers(cells) {
+  if (!PLAIN_CHARACTERS_PATTERN.test(cells.join(''))) return cells.map(parsePlainNumber);
+  const values = new Array(cells.length);
+  for (let index = 0; index < values.length; index += 1) {
+    const cell = cells[index];
+    const value = +cell;
+    // Adding 0 turns -0 into 0.
+    values[index] = cell !== '' && value > -Infinity && value < Infinity ? value + 0 : null;
+  }
+  return values;
 }
 
 /** Returns the number that `cell` spells, or null. */

@@ -1,5 +1,4 @@
 import { parseDate } from '../../analysis/values/dates';
-import { parsePlainNumber } from '../../analysis/values/numbers';
 import { convertEpochMsToSerial } from '../dateSerial';
 import { createNumberCell, isFilledCell, isSumFormula } from './workbookCells';
 import { decodeXmlText, parseStringContent, readListSlices } from './xmlParts';
@@ -35,7 +34,7 @@ function parseColumnIndex(reference) {
 function convertValue(text, type, styleIndex, { styleFormats, isDate1904 }) {
   if (type === 'n')
     return createNumberCell(
-      parsePlainNumber(text) ?? Number(text),
+      +text,
       styleIndex && styleFormats[+styleIndex],
       isDate1904,
     );

@@ -1,5 +1,5 @@
 import { createColumnNames, detectCoordinateTypes } from '../../analysis/detection/columnNames';
-import { addCell, addTypedNumber, createColumnProfile } from '../../analysis/detection/columnProfile';
+import { addCell, addCells, addTypedNumber, createColumnProfile, isTextCertain } from '../../analysis/detection/columnProfile';
 import { resolveColumns } from '../../analysis/detection/resolveColumns';
 import { describeNumberCell, formatWorkbookCell, isFilledCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
@@ -25,10 +25,20 @@ export function createDataRowTest({ startRowIndex, headerRow }) {
   return ({ index, cells }) => index >= firstDataRowIndex && !(canRepeat && repeatsHeader(cells));
 }
 
-function addTypedCell(profile, cell) {
-  const number = describeNumberCell(cell);
-  if (number) addTypedNumber(profile, number);
-  else addCell(profile, formatWorkbookCell(cell));
+/** Like `addCells` for a workbook's `cells`, whose unformatted numbers need no parsing. */
+function addWorkbookCells(profile, cells) {
+  cells.forEach((cell) => {
+    const number = describeNumberCell(cell);
+    if (number) addTypedNumber(profile, number);
+    else if (cell !== '') addCell(profile, formatWorkbookCell(cell));
+  });
+  return { form: 'decimal', values: cells.map((cell) => (typeof cell === 'number' ? cell : null)) };
+}
+
+function getColumnCells(rows, columnIndex) {
+  const cells = new Array(rows.length);
+  for (let index = 0; index < cells.length; index += 1) cells[index] = rows[index].cells[columnIndex] ?? '';
+  return cells;
 }
 
 /**
@@ -40,6 +50,7 @@ export function createTableProfiler(plan) {
   const headerTexts = headerRow?.cells ?? [];
   const coordinateTypes = detectCoordinateTypes(headerTexts);
   const isDataRow = createDataRowTest(plan);
+  const addColumnCells = source.sourceType === 'csv' ? addCells : addWorkbookCells;
   // By the column's index in the sheet.
   const profiles = [];
   let firstColumnIndex = Infinity;
@@ -59,19 +70,17 @@ export function createTableProfiler(plan) {
     }
   }
 
-  function addCells(cells) {
+  function includeFilledColumns({ cells }) {
+    if (firstColumnIndex === 0 && cells.length <= endColumnIndex) return;
     for (let index = 0; index < cells.length; index += 1) {
-      const cell = cells[index];
-      if (index < firstColumnIndex || index >= endColumnIndex) {
-        if (!isFilledCell(cell)) continue;
-        includeColumn(index);
-      }
-      if (typeof cell === 'string') addCell(profiles[index], cell);
-      else addTypedCell(profiles[index], cell);
+      if ((index < firstColumnIndex || index >= endColumnIndex) && isFilledCell(cells[index])) includeColumn(index);
     }
   }
 
-  /** Profiles the data rows among `rows` and returns them. */
+  /**
+   * Profiles the data rows among `rows` and returns `{ dataRows, plainColumns }`. `plainColumns` has
+   * the values parsed on the way, by the column's index in the sheet.
+   */
   function addRows(rows) {
     const dataRows = rows.filter(isDataRow);
     rowCount += dataRows.length;
@@ -79,8 +88,13 @@ export function createTableProfiler(plan) {
     if (dataRows.length < rows.length) {
       repeatedHeaderCount += rows.filter((row) => row.index > startRowIndex && !isDataRow(row)).length;
     }
-    dataRows.forEach(({ cells }) => addCells(cells));
-    return dataRows;
+    dataRows.forEach(includeFilledColumns);
+    const plainColumns = profiles.map((profile, index) =>
+      index < firstColumnIndex || dataRows.length === 0 || isTextCertain(profile)
+        ? null
+        : addColumnCells(profile, getColumnCells(dataRows, index)),
+    );
+    return { dataRows, plainColumns };
   }
 
   function resolveLayout({ decimalSeparator, dateOrder, regionCode }) {

@@ -71,6 +71,6 @@ export async function planTable(source, chosenOptions, signal) {
     startRowIndex: sample.rows[position].index,
   };
   const profiler = createTableProfiler(plan);
-  const dataRows = profiler.addRows(sample.rows);
+  const { dataRows } = profiler.addRows(sample.rows);
   return { ...plan, dataRows, layout: profiler.resolveLayout(options) };
 }

@@ -1,5 +1,5 @@
 import { createTotalsDetector } from '../../analysis/detection/createTotalsDetector';
-import { createRowParser } from '../../analysis/values';
+import { createBatchParser } from '../../analysis/values';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
 import { MAX_ROW_COUNT } from '../../utils/limits';
 import { checkRowCount, createDataRowTest, createTableProfiler } from './createTableProfiler';
@@ -44,16 +44,15 @@ async function countRows(plan, signal) {
 async function readRows(plan, layout, storeRows, { signal, onProgress }) {
   const profiler = createTableProfiler(plan);
   const formatCells = createCellFormatter(layout, plan.source);
-  const parseRow = createRowParser(layout.columns);
+  const parseRows = createBatchParser(layout.columns);
   const totals = createTotalsDetector(layout.columns);
   let rowCount = 0;
   let hasInvalidBytes = false;
 
-  function convertRows(rows) {
-    const pairs = rows.map((row) => {
-      const cells = formatCells(row.cells);
-      return [cells, parseRow(cells)];
-    });
+  function convertRows(rows, plainColumns) {
+    const cellRows = rows.map(({ cells }) => formatCells(cells));
+    const parsedRows = parseRows(cellRows, plainColumns.slice(layout.firstColumnIndex));
+    const pairs = cellRows.map((cells, position) => [cells, parsedRows[position]]);
     totals.addRows(rows, pairs);
     return pairs;
   }
@@ -63,9 +62,9 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
     plan.sheet,
     { columnCount: layout.columns.length, signal },
     async (batch) => {
-      const rows = profiler.addRows(batch.rows);
-      if (rows.length > 0) await storeRows(rowCount, convertRows(rows));
-      rowCount += rows.length;
+      const { dataRows, plainColumns } = profiler.addRows(batch.rows);
+      if (dataRows.length > 0) await storeRows(rowCount, convertRows(dataRows, plainColumns));
+      rowCount += dataRows.length;
       hasInvalidBytes = batch.hasInvalidBytes;
       onProgress?.(batch.progress);
     },
