@@ -119,10 +119,7 @@ function addOtherCell(profile, cell) {
 /** Whether `profile` holds so much text that no further cell can change its type. */
 export const isTextCertain = (profile) => profile.textCount > profile.maxTextCount;
 
-function addIsoDayColumn(profile, cells, values) {
-  cells.forEach((cell, index) => (values[index] === null ? addOtherCell(profile, cell) : addIsoDay(profile, cell)));
-}
-
+/** Counts `cells`, of which those with an entry in `values` are bare decimals. */
 function addDecimalColumn(profile, cells, values) {
   let integerCount = 0;
   let fractionCount = 0;
@@ -159,8 +156,9 @@ export function addCell(profile, cell) {
 /** Counts one or more text `cells` in `profile`, and returns their result of `parsePlainCells`. */
 export function addCells(profile, cells) {
   const plainColumn = parsePlainCells(cells);
-  const addColumn = plainColumn.form === 'isoDay' ? addIsoDayColumn : addDecimalColumn;
-  addColumn(profile, cells, plainColumn.values);
+  const { form, values } = plainColumn;
+  if (form === 'decimal') addDecimalColumn(profile, cells, values);
+  else cells.forEach((cell, index) => (values[index] === null ? addCell : addIsoDay)(profile, cell));
   return plainColumn;
 }
 

@@ -15,7 +15,10 @@ const MONTHS_BY_NAME = new Map([
 const WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
 /** The first three letters, in lower case, of each word that can start a date. */
-export const DATE_WORD_PREFIXES = [...WEEKDAY_PREFIXES, ...SHORT_MONTH_NAMES.map((name) => name.toLowerCase())];
+export const DATE_WORD_PREFIXES = [
+  ...WEEKDAY_PREFIXES,
+  ...SHORT_MONTH_NAMES.map((name) => name.toLowerCase()),
+];
 
 const NUMERIC_PATTERN = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})(\D.*)?$/;
 // As in Hungary, Korea, Japan and China.

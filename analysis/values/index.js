@@ -45,7 +45,9 @@ const isLetter = (character) => character >= 'a' && character <= 'z';
 
 /** Whether trimmed `lowerCaseText` starts with a word that no number, date or coordinate starts with. */
 export const startsWithTextWord = (lowerCaseText) =>
-  isLetter(lowerCaseText[0]) && isLetter(lowerCaseText[2]) && !VALUE_WORD_PREFIXES.has(lowerCaseText.slice(0, 3));
+  isLetter(lowerCaseText[0]) &&
+  isLetter(lowerCaseText[2]) &&
+  !VALUE_WORD_PREFIXES.has(lowerCaseText.slice(0, 3));
 
 export const isNumericType = (type) => type === 'number' || type === 'lat' || type === 'lon';
 
@@ -112,7 +114,8 @@ export function createBatchParser(columns) {
     const parsedRows = rows.map(() => new Array(columns.length));
     parsers.forEach((parseValue, index) => {
       const plainColumn = plainColumns[index];
-      const values = plainColumn && isStoredForm(plainColumn.form, columns[index]) ? plainColumn.values : null;
+      const values =
+        plainColumn && isStoredForm(plainColumn.form, columns[index]) ? plainColumn.values : null;
       for (let position = 0; position < rows.length; position += 1) {
         parsedRows[position][index] = values?.[position] ?? parseValue(rows[position][index]);
       }

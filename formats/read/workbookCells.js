@@ -59,6 +59,7 @@ export function formatWorkbookCell(cell, decimalSeparator) {
   if (kind === 'code') return String(cell.value).padStart(cell.format.match(/0/g).length, '0');
   if (kind === 'duration' || cell.value < 1) return formatTime(cell.value);
   const epochMs = convertSerialToEpochMs(cell.value);
-  const midnightText = offsetText && epochMs % DAY_MS === 0 ? ' 00:00:00' : '';
-  return formatIsoDate(epochMs).replace('T', ' ') + midnightText + offsetText;
+  if (epochMs % DAY_MS !== 0) return formatIsoDate(epochMs).replace('T', ' ') + offsetText;
+  const isoDay = new Date(epochMs).toISOString().slice(0, 10);
+  return offsetText ? `${isoDay} 00:00:00${offsetText}` : isoDay;
 }

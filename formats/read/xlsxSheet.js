@@ -32,12 +32,7 @@ function parseColumnIndex(reference) {
 }
 
 function convertValue(text, type, styleIndex, { styleFormats, isDate1904 }) {
-  if (type === 'n')
-    return createNumberCell(
-      +text,
-      styleIndex && styleFormats[+styleIndex],
-      isDate1904,
-    );
+  if (type === 'n') return createNumberCell(+text, styleIndex && styleFormats[+styleIndex], isDate1904);
   if (type === 'b') return text === '1' || text === 'true';
   if (type === 'e') return { error: text };
   const epochMs = type === 'd' ? parseDate(text) : null;
@@ -45,7 +40,10 @@ function convertValue(text, type, styleIndex, { styleFormats, isDate1904 }) {
   return createNumberCell(convertEpochMsToSerial(epochMs), styleFormats[styleIndex] ?? 'm/d/yy', false);
 }
 
-/** Returns `parseRows(xml)`, which gives `{ rows, stringReferences }` for consecutive slices of a sheet. */
+/**
+ * Returns `parseRows(xml)`, which gives `{ rows, stringReferences }` for consecutive slices of a sheet.
+ * `stringReferences` lists the cells whose shared string may not have been read yet.
+ */
 function createRowParser(workbook) {
   const sharedSumIds = new Set();
   let row = { index: -1, cells: [] };
@@ -75,9 +73,11 @@ function createRowParser(workbook) {
     }
 
     const { cells } = row;
-    while (cells.length <= columnIndex) cells.push(null);
-    if (type === 's') stringReferences.push({ cells, columnIndex, stringIndex: +text });
-    else if (isInline) cells[columnIndex] = text;
+    while (cells.length < columnIndex) cells.push(null);
+    if (type === 's') {
+      cells[columnIndex] = workbook.sharedStrings.strings[+text] || null;
+      if (cells[columnIndex] === null) stringReferences.push({ cells, columnIndex, stringIndex: +text });
+    } else if (isInline) cells[columnIndex] = text;
     else cells[columnIndex] = convertValue(text, type, token[2] ?? getAttribute(attributes, 's'), workbook);
     if (content?.includes('<f') && hasSumFormula(content)) (row.sumColumnIndexes ??= []).push(columnIndex);
   }

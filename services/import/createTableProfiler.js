@@ -1,5 +1,10 @@
 import { createColumnNames, detectCoordinateTypes } from '../../analysis/detection/columnNames';
-import { addCell, addCells, addTypedNumber, createColumnProfile, isTextCertain } from '../../analysis/detection/columnProfile';
+import {
+  addCells,
+  addTypedNumber,
+  createColumnProfile,
+  isTextCertain,
+} from '../../analysis/detection/columnProfile';
 import { resolveColumns } from '../../analysis/detection/resolveColumns';
 import { describeNumberCell, formatWorkbookCell, isFilledCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
@@ -27,12 +32,17 @@ export function createDataRowTest({ startRowIndex, headerRow }) {
 
 /** Like `addCells` for a workbook's `cells`, whose unformatted numbers need no parsing. */
 function addWorkbookCells(profile, cells) {
-  cells.forEach((cell) => {
-    const number = describeNumberCell(cell);
+  const values = new Array(cells.length).fill(null);
+  const texts = [];
+  for (let index = 0; index < cells.length; index += 1) {
+    const cell = cells[index];
+    const number = typeof cell === 'string' ? null : describeNumberCell(cell);
     if (number) addTypedNumber(profile, number);
-    else if (cell !== '') addCell(profile, formatWorkbookCell(cell));
-  });
-  return { form: 'decimal', values: cells.map((cell) => (typeof cell === 'number' ? cell : null)) };
+    else if (cell !== '') texts.push(formatWorkbookCell(cell));
+    if (typeof cell === 'number') values[index] = cell;
+  }
+  if (texts.length > 0) addCells(profile, texts);
+  return { form: 'decimal', values };
 }
 
 function getColumnCells(rows, columnIndex) {
@@ -73,7 +83,8 @@ export function createTableProfiler(plan) {
   function includeFilledColumns({ cells }) {
     if (firstColumnIndex === 0 && cells.length <= endColumnIndex) return;
     for (let index = 0; index < cells.length; index += 1) {
-      if ((index < firstColumnIndex || index >= endColumnIndex) && isFilledCell(cells[index])) includeColumn(index);
+      if ((index < firstColumnIndex || index >= endColumnIndex) && isFilledCell(cells[index]))
+        includeColumn(index);
     }
   }
 

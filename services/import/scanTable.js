@@ -11,10 +11,11 @@ const MAX_ESTIMATED_ROW_COUNT = 1.5 * MAX_ROW_COUNT;
 /** Returns `formatCells(cells)`, which gives the text of each column of `layout` for a row of the source. */
 export function createCellFormatter({ columns, firstColumnIndex }, { sourceType }) {
   const canReuseCells = sourceType === 'csv' && firstColumnIndex === 0;
+  const separators = columns.map(({ format }) => format.decimalSeparator);
   return (cells) => {
     if (canReuseCells && cells.length === columns.length) return cells;
-    return columns.map(({ index, format }) =>
-      formatWorkbookCell(cells[firstColumnIndex + index], format.decimalSeparator),
+    return separators.map((separator, index) =>
+      formatWorkbookCell(cells[firstColumnIndex + index], separator),
     );
   };
 }
