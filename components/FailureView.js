@@ -1,9 +1,9 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme';
-import { getUserMessage } from '../utils/messages';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import ErrorBanner from './ErrorBanner';
 
 /** A whole screen for a failure that leaves no navigation to show. */
 const FailureView = ({ title, error, onRetry }) => {
@@ -14,8 +14,9 @@ const FailureView = ({ title, error, onRetry }) => {
         icon="alert-circle-outline"
         tone="error"
         title={title}
-        message={`${getUserMessage(error)}\nYour saved data has not been changed.`}
+        message="Your saved data has not been changed."
       >
+        <ErrorBanner error={error} />
         <Button label="Try again" onPress={onRetry} />
       </EmptyState>
     </SafeAreaView>

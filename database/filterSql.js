@@ -6,22 +6,22 @@ import { buildCellContainsSql, buildRowContainsSql } from './containsSql';
 // Android would also clamp a bound number beyond 2^63.
 const BOUND_SQL = "(? ->> '$')";
 
-const withBounds = (sql, ...bounds) => ({ sql, parameters: bounds.map((bound) => JSON.stringify(bound)) });
+const bindBounds = (sql, ...bounds) => ({ sql, parameters: bounds.map((bound) => JSON.stringify(bound)) });
 
 function buildComparisonSql(column, { operator, value, value2 }) {
   const valueSql = getValueSql(column);
   const [first, last] = parseConditionValue(value, column);
   switch (operator) {
     case 'gt':
-      return withBounds(`${valueSql} > ${BOUND_SQL}`, last);
+      return bindBounds(`${valueSql} > ${BOUND_SQL}`, last);
     case 'lt':
-      return withBounds(`${valueSql} < ${BOUND_SQL}`, first);
+      return bindBounds(`${valueSql} < ${BOUND_SQL}`, first);
     case 'eq':
-      return withBounds(`${valueSql} BETWEEN ${BOUND_SQL} AND ${BOUND_SQL}`, first, last);
+      return bindBounds(`${valueSql} BETWEEN ${BOUND_SQL} AND ${BOUND_SQL}`, first, last);
     case 'between': {
       const [otherFirst, otherLast] = parseConditionValue(value2, column);
       const sql = `${valueSql} BETWEEN min(${BOUND_SQL}, ${BOUND_SQL}) AND max(${BOUND_SQL}, ${BOUND_SQL})`;
-      return withBounds(sql, first, otherFirst, last, otherLast);
+      return bindBounds(sql, first, otherFirst, last, otherLast);
     }
     default:
       throw new RangeError(`operator "${operator}" is not supported`);

@@ -19,9 +19,9 @@ describe('against a plain JavaScript filter', () => {
   let services;
   beforeAll(async () => ({ services } = await openTestServices()));
 
-  const textArbitrary = (minLength) =>
+  const createTextArbitrary = (minLength) =>
     fc.string({ unit: fc.constantFrom(...'abBéÉжЖωΩ東😀 %_\'"\\*?[]^-,n\n'), minLength, maxLength: 4 });
-  const searchTextArbitrary = textArbitrary(1).filter((text) => text.trim() !== '');
+  const searchTextArbitrary = createTextArbitrary(1).filter((text) => text.trim() !== '');
   const fold = (text) => text.trim().toLowerCase();
   const compareText = (cell, text) => Buffer.compare(Buffer.from(fold(cell)), Buffer.from(fold(text)));
   const numberArbitrary = fc
@@ -32,7 +32,7 @@ describe('against a plain JavaScript filter', () => {
   // `compare(cell, text)` is negative, zero or positive, and NaN for a cell without a value.
   const TYPES = {
     text: {
-      cell: textArbitrary(0),
+      cell: createTextArbitrary(0),
       bound: searchTextArbitrary,
       compare: (cell, text) => (cell.trim() === '' ? NaN : compareText(cell, text)),
     },
@@ -83,7 +83,7 @@ describe('against a plain JavaScript filter', () => {
   });
 
   test('the text search selects the same rows', () => {
-    const rowsArbitrary = fc.array(fc.tuple(textArbitrary(0), textArbitrary(0)), {
+    const rowsArbitrary = fc.array(fc.tuple(createTextArbitrary(0), createTextArbitrary(0)), {
       minLength: 20,
       maxLength: 40,
     });

@@ -9,7 +9,7 @@ const toPercent = (value, maxValue) => `${(100 * value) / maxValue}%`;
 
 /**
  * Balls, a bar of `value` with a mark at `expectedValue`, and two lines of figures. `label` is read
- * by screen readers in place of all of them.
+ * by screen readers instead of all of them.
  */
 const BarRow = ({
   label,

@@ -24,3 +24,16 @@ export async function captureHome(app, capture) {
   await app.press('Tools', 'tab');
   await capture('tools');
 }
+
+// A browser lets one tab hold the database, so a second tab fails to open it.
+export async function captureLaunchFailure(app, capture) {
+  const url = app.page.url();
+  await app.waitForText('No data yet');
+  await app.page.goto('about:blank');
+  const otherPage = await app.page.context().newPage();
+  await otherPage.goto(url);
+  await otherPage.getByText('No data yet').waitFor();
+  await app.page.goto(url);
+  await app.waitForText('Your data could not be opened');
+  await capture('launch-failure');
+}

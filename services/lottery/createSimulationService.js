@@ -20,7 +20,7 @@ const SEED_LENGTH = 8;
 const getRunName = ({ game, seed }) => `${getGameName(game)} simulation ${seed}`;
 
 export function createSimulationService({ database, adapters, changes, services }) {
-  /** Stores `run` with its config, in place of an earlier version of it. */
+  /** Stores `run` with its config, replacing an earlier version of it. */
   async function saveRun(run) {
     await database.runTransaction(async (transaction) => {
       await deleteLotteryConfig(transaction, run.lotteryConfigId);

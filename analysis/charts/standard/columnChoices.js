@@ -91,9 +91,9 @@ export function listComparableColumns(profile) {
   // "temp_min" belongs with "temp_max" more than "wind" does.
   const getStem = ({ name }) => name.toLowerCase().split(/[\s_]/)[0];
   const relatedColumns = candidates.filter((column) => getStem(column) === getStem(mainColumn));
-  const distanceFromMain = ({ index }) => Math.abs(index - mainColumn.index);
+  const getDistanceFromMain = ({ index }) => Math.abs(index - mainColumn.index);
   const otherColumns = (relatedColumns.length > 0 ? relatedColumns : candidates)
-    .sort((first, second) => distanceFromMain(first) - distanceFromMain(second))
+    .sort((first, second) => getDistanceFromMain(first) - getDistanceFromMain(second))
     .slice(0, 3);
   return [mainColumn, ...otherColumns].sort((first, second) => first.index - second.index);
 }

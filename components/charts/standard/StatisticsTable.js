@@ -34,7 +34,7 @@ const Column = ({ cells, isName, style }) => {
 };
 
 /**
- * A striped table of text whose first column stays in place while the numbers scroll. Screen
+ * A striped table of text whose first column is pinned while the numbers scroll. Screen
  * readers skip it, since they would read it by column; selecting a bar gives the same figures.
  */
 const StatisticsTable = ({ header, rows, width, isScrollable }) => {

@@ -10,11 +10,11 @@ export function buildRectPath(x, y, width, height, maxRadius = 0) {
   const radius = roundPixels(Math.min(maxRadius, width / 2, height / 2));
   const [left, top, right, bottom] = [x, y, x + width, y + height].map(roundPixels);
   if (radius < 1) return `M${left} ${top}H${right}V${bottom}H${left}Z`;
-  const arcTo = (endX, endY) => `A${radius} ${radius} 0 0 1 ${roundPixels(endX)} ${roundPixels(endY)}`;
+  const buildArc = (endX, endY) => `A${radius} ${radius} 0 0 1 ${roundPixels(endX)} ${roundPixels(endY)}`;
   return [
-    `M${roundPixels(left + radius)} ${top}H${roundPixels(right - radius)}${arcTo(right, top + radius)}`,
-    `V${roundPixels(bottom - radius)}${arcTo(right - radius, bottom)}`,
-    `H${roundPixels(left + radius)}${arcTo(left, bottom - radius)}`,
-    `V${roundPixels(top + radius)}${arcTo(left + radius, top)}Z`,
+    `M${roundPixels(left + radius)} ${top}H${roundPixels(right - radius)}${buildArc(right, top + radius)}`,
+    `V${roundPixels(bottom - radius)}${buildArc(right - radius, bottom)}`,
+    `H${roundPixels(left + radius)}${buildArc(left, bottom - radius)}`,
+    `V${roundPixels(top + radius)}${buildArc(left + radius, top)}Z`,
   ].join('');
 }

@@ -12,7 +12,7 @@ import { splitLines } from './wrapText';
 
 const NAMESPACES = `xmlns:w="${SCHEMA_URL}/wordprocessingml/2006/main" xmlns:r="${RELATIONSHIP_NAMESPACE}"`;
 const DRAWING_URL = `${SCHEMA_URL}/drawingml/2006`;
-// Word's built-in names give the headings their place in its navigation pane.
+// Word's built-in names list the headings in its navigation pane.
 const WORD_STYLE_NAMES = { title: 'Title', heading: 'heading 1', body: 'Body Text', caption: 'caption' };
 const TEXT_START_TAG = '<w:t xml:space="preserve">';
 const RIGHT_ALIGNMENT = '<w:jc w:val="right"/>';
