@@ -3,6 +3,7 @@ import { format } from 'd3-format';
 
 import { DAY_MS, formatDate, formatDay } from '../utils/formatDate';
 import { formatCount, formatInteger, formatRoundedNumber } from '../utils/formatNumber';
+import { yieldIfDue } from '../utils/yieldIfDue';
 import { isAdditive } from './charts/standard/aggregates';
 import { formatKey } from './charts/standard/dimension';
 import { formatShare } from './charts/standard/pie';
@@ -41,10 +42,11 @@ function describeChange(first, last, column, isPositiveScale) {
  * Describes how `values` of `column` change over the ascending `dates`. Amounts that add up are
  * compared between the two halves of the period, and levels between the first date and the last.
  */
-export function describePeriodChange(column, dates, values) {
+export async function describePeriodChange(column, dates, values) {
   const pickDate = (date, index) => (values[index] === null ? null : date);
   const [firstDate, lastDate] = [min(dates, pickDate), max(dates, pickDate)];
   if (firstDate === lastDate) return null;
+  await yieldIfDue();
   const isPositiveScale = min(values) > 0;
   const describeAmount = (value) => describeValue(value, column, 'rounded');
   const pickBetween = (start, end) => (value, index) =>
@@ -55,6 +57,7 @@ export function describePeriodChange(column, dates, values) {
   const hasRepeatedDates = dates.some(
     (date, index) => date !== null && Math.floor(date / DAY_MS) === Math.floor(dates[index - 1] / DAY_MS),
   );
+  await yieldIfDue();
   if (isAdditive(column) && hasRepeatedDates && dayCount > 0) {
     const [first, last] = [firstDay, endDay - dayCount].map((day) =>
       sum(values, pickBetween(day * DAY_MS, (day + dayCount) * DAY_MS)),
