@@ -9,20 +9,27 @@ const DATE_LABEL_PATTERN = /^(date|day|month|time|timestamp|datum|fecha|data)$/i
 
 const isDate = (text) => (parseDate(text, 'dmy') ?? parseDate(text, 'mdy')) !== null;
 
+const isValue = (text) => isEmptyMarker(text) || isNumber(text) || isDate(text);
+
+// A wide table may name its columns by year or by date.
+const isPeriod = (text) => YEAR_PATTERN.test(text) || isDate(text);
+
+function areLabels(filledTexts) {
+  // This ends the test at the first cells of most data rows.
+  if (filledTexts.some((text) => isValue(text) && !isPeriod(text))) return false;
+  const periodCount = filledTexts.filter(isValue).length;
+  return periodCount === 0 || (periodCount > 2 && periodCount < filledTexts.length);
+}
+
 function describeRow({ index, cells }) {
   const texts = cells.map((cell) => cell.trim());
   const filledTexts = texts.filter((text) => text !== '');
-  const values = filledTexts.filter((text) => isEmptyMarker(text) || isNumber(text) || isDate(text));
-  // A wide table may name its columns by year or by date.
-  const isPeriod = (text) => YEAR_PATTERN.test(text) || isDate(text);
   return {
     index,
     texts,
     width: filledTexts.length,
     firstColumnIndex: texts.indexOf(filledTexts[0]),
-    isLabelRow:
-      values.length === 0 ||
-      (values.length > 2 && values.length < filledTexts.length && values.every(isPeriod)),
+    isLabelRow: areLabels(filledTexts),
   };
 }
 

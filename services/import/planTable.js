@@ -70,7 +70,9 @@ export async function planTable(source, chosenOptions, signal) {
     headerRow: options.hasHeader ? formatRow(sample.rows[position]) : null,
     startRowIndex: sample.rows[position].index,
   };
+  await yieldIfDue(signal);
   const profiler = createTableProfiler(plan);
   const { dataRows } = profiler.addRows(sample.rows);
+  await yieldIfDue(signal);
   return { ...plan, dataRows, layout: profiler.resolveLayout(options) };
 }
