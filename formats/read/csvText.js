@@ -20,10 +20,27 @@ function normalizeQuotes(text, delimiter) {
 }
 
 /**
+ * Returns the rows of `text` if every field is quoted and none holds a quote, and otherwise null. Papa
+ * Parse runs a regular expression on each quoted field, which is slow in Hermes.
+ */
+function splitQuotedRecords(text, delimiter) {
+  if (text.length < 3 || !text.startsWith('"') || !text.endsWith('"\n')) return null;
+  const rows = [];
+  for (const record of text.slice(1, -2).split('"\n"')) {
+    const cells = record.split(`"${delimiter}"`);
+    if (cells.join('').includes('"')) return null;
+    rows.push(cells);
+  }
+  return rows;
+}
+
+/**
  * Parses `text`, whose lines end in "\n", into `{ rows, error, text, remainder }`. Unless `isFinal`,
  * an incomplete last record is left in `remainder`. `error.index` is an index into the returned `text`.
  */
 export function parseCsvText(text, delimiter, isFinal) {
+  const quotedRows = splitQuotedRecords(text, delimiter);
+  if (quotedRows) return { rows: quotedRows, error: undefined, text, remainder: '' };
   // `Papa.parse` guesses the line end in quadratic time, and its own chunking recurses.
   const parser = new Papa.Parser({ delimiter, newline: '\n' });
   function parseRecords(input) {
