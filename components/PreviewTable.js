@@ -11,10 +11,15 @@ const CHARACTER_WIDTH = 8.6;
 const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 84;
 const MAX_COLUMN_WIDTH = 220;
+// A longer name is cut, since it would push short right-aligned values off a small screen.
+const MAX_MEASURED_NAME_LENGTH = 14;
 
 /** Returns a width that fits the header and the cells of the column at `index` in `rows`. */
 export function measureColumnWidth(name, index, rows) {
-  const length = rows.reduce((longest, cells) => Math.max(longest, cells[index]?.length ?? 0), name.length);
+  const length = rows.reduce(
+    (longest, cells) => Math.max(longest, cells[index]?.length ?? 0),
+    Math.min(name.length, MAX_MEASURED_NAME_LENGTH),
+  );
   return Math.min(
     MAX_COLUMN_WIDTH,
     Math.max(MIN_COLUMN_WIDTH, Math.ceil(length * CHARACTER_WIDTH) + CELL_PADDING),
