@@ -14,7 +14,8 @@ export function createChartBuilderStore(initialChart, profile) {
     selectType: (type) =>
       set(({ chart, chartsByType }) => {
         if (type === chart.type) return {};
-        const { config = createInitialConfig(getChartDefinition(type), profile), comparedSeries = [] } = chartsByType[type] ?? {};
+        const { config = createInitialConfig(getChartDefinition(type), profile), comparedSeries = [] } =
+          chartsByType[type] ?? {};
         return {
           chart: { ...chart, type, comparedSeries, config: { ...config, title: chart.config.title } },
           chartsByType: { ...chartsByType, [chart.type]: chart },

@@ -38,7 +38,11 @@ async function chooseType(app, typeLabel) {
   await app.press('Hide settings');
 }
 
-const tapPlot = (app) => app.page.getByRole('img').last().click({ position: { x: 150, y: 40 } });
+const tapPlot = (app) =>
+  app.page
+    .getByRole('img')
+    .last()
+    .click({ position: { x: 150, y: 40 } });
 
 export async function captureLineCharts(app, capture) {
   await openChart(app, PRICES_FILE, 'Single');
