@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
+import { resolveTitle } from '../analysis/charts/chartConfig';
 import { useServices } from './contexts';
 import { useQuery } from './useQuery';
 
@@ -16,7 +17,7 @@ export function useChartModel(chart) {
   const query = useQuery(loadModel, ['datasets']);
   const loadedModel = query.data;
   const model = useMemo(
-    () => loadedModel && { ...loadedModel, title: title?.trim() || loadedModel.title },
+    () => loadedModel && { ...loadedModel, title: resolveTitle(title, loadedModel.title) },
     [loadedModel, title],
   );
   return { ...query, data: model, defaultTitle: loadedModel?.title };

@@ -37,6 +37,11 @@ export function describeUnusableColumn(definition, config, columns) {
   return null;
 }
 
+/** Returns the title that the user typed, or else `defaultTitle`. */
+export function resolveTitle(typedTitle, defaultTitle) {
+  return typedTitle?.trim() || defaultTitle;
+}
+
 /** Returns `config` with the default of each option that it lacks. */
 export function applyOptionDefaults(definition, config) {
   const defaults = Object.fromEntries(definition.options.map(({ key, defaultValue }) => [key, defaultValue]));

@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
+import { MAX_RECORD_LENGTH } from '../../utils/limits';
 import { parseCsvText } from './csvText';
 import { detectDelimiter } from './detectDelimiter';
 import { readTextSlices } from './textSlices';

@@ -1,7 +1,6 @@
 import { AppError } from '../../utils/AppError';
 import { yieldIfDue } from '../../utils/yieldIfDue';
-import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
-import { MAX_COLUMN_COUNT } from '../../utils/limits';
+import { MAX_COLUMN_COUNT, MAX_RECORD_LENGTH } from '../../utils/limits';
 import { createMemorySource } from './memorySource';
 import { readTextSlices } from './textSlices';
 import { isFilledCell } from './workbookCells';

@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/AppError';
 import { yieldIfDue } from '../../utils/yieldIfDue';
-import { MAX_RECORD_LENGTH } from '../../utils/importLimits';
+import { MAX_RECORD_LENGTH } from '../../utils/limits';
 import { createTextDecoder } from './textSlices';
 import { removeNulCharacters } from './workbookCells';
 import { createDamageError } from './zipArchive';

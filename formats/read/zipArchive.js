@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { MAX_UNZIPPED_BYTE_COUNT } from '../../utils/importLimits';
+import { MAX_UNZIPPED_BYTE_COUNT } from '../../utils/limits';
 
 // fflate reads an archive only from its start, so the central directory is read here (APPNOTE 4.3).
 const END_RECORD_SIGNATURE = 0x06054b50;

@@ -4,6 +4,7 @@ import {
   describeUnusableColumn,
   findUnfilledRole,
   getRoleColumns,
+  resolveTitle,
 } from '../../analysis/charts/chartConfig';
 import { getChartDefinition } from '../../analysis/charts/registry';
 import { describeFilter } from '../../analysis/describeFilter';
@@ -105,7 +106,7 @@ export async function loadChartModel(services, chart, { signal } = {}) {
   return {
     ...model,
     type: chart.type,
-    title: chart.config.title?.trim() || model.title,
+    title: resolveTitle(chart.config.title, model.title),
     subtitle: [model.subtitle, filterText].filter(Boolean).join(' · '),
     notices: [...(model.notices ?? []), ...totalsNotices],
   };

@@ -1,6 +1,11 @@
 import { formatByteCount, formatInteger } from '../formatNumber';
-import { MAX_RECORD_LENGTH, MAX_UNZIPPED_BYTE_COUNT } from '../importLimits';
-import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from '../limits';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_FILE_BYTE_COUNT,
+  MAX_RECORD_LENGTH,
+  MAX_ROW_COUNT,
+  MAX_UNZIPPED_BYTE_COUNT,
+} from '../limits';
 
 const SUPPORTED_KINDS = 'Plotsheet imports CSV, XLSX and XLS files.';
 const UNSUPPORTED_FILE_MESSAGES = {

@@ -6,6 +6,7 @@ import { buildLogAxis } from '../../../analysis/charts/prices/logAxis';
 import { sampleIndexes } from '../../../analysis/charts/sampling';
 import { buildCandles } from '../../../analysis/prices/candles';
 import { findIndexAtDate } from '../../../analysis/prices/priceRanges';
+import { clampNumber } from '../../../utils/clampNumber';
 import { MAX_CHART_POINT_COUNT } from '../../../utils/limits';
 import { layOutPlot } from '../plotLayout';
 
@@ -28,7 +29,6 @@ const REPLAY_OVERSCAN_RATIO = 1 / 3;
 const MAX_OVERSHOOT_RATIO = 0.12;
 const RIGHT_MARGIN = 8;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const listShownAverages = ({ averages }) => averages.filter(({ values }) => values);
 
 const buildEnclosingAxis = ({ isLogScale, valueFormat }, min, max) =>
@@ -75,7 +75,7 @@ function buildLineScene(model, size, domain, firstIndex, lastIndex) {
     indexes,
     candles: null,
     getX: (index) => layout.xScale(dates[index]),
-    findIndex: (x) => bisectCenter(dates, layout.xScale.invert(clamp(x, layout.left, layout.right))),
+    findIndex: (x) => bisectCenter(dates, layout.xScale.invert(clampNumber(x, layout.left, layout.right))),
   };
 }
 
@@ -100,7 +100,7 @@ function buildCandleScene(model, size, firstIndex, lastIndex) {
     candles,
     periodName,
     getX: (index) => layout.xScale(bisectLeft(indexes, index)),
-    findIndex: (x) => indexes[clamp(Math.round(layout.xScale.invert(x)), 0, indexes.length - 1)],
+    findIndex: (x) => indexes[clampNumber(Math.round(layout.xScale.invert(x)), 0, indexes.length - 1)],
   };
 }
 
@@ -167,7 +167,7 @@ export function buildReplayScene(model, size, latestIndex) {
     indexes,
     candles,
     getX: xScale,
-    findIndex: (x) => clamp(Math.round(xScale.invert(x)) + scrollCount, firstIndex, latestIndex),
+    findIndex: (x) => clampNumber(Math.round(xScale.invert(x)) + scrollCount, firstIndex, latestIndex),
     offsetX: xScale(firstDrawnIndex) - xScale(firstIndex),
     clipRight: xScale(latestIndex - scrollCount + padding),
     latestIndex,

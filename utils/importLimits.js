@@ -1,2 +1,0 @@
-export const MAX_RECORD_LENGTH = 1024 * 1024;
-export const MAX_UNZIPPED_BYTE_COUNT = 1024 * 1024 * 1024;
