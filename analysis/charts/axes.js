@@ -11,8 +11,8 @@ const MAX_X_TICK_COUNT = 4;
 const MAX_Y_TICK_COUNT = 5;
 const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
 const STEP_MANTISSAS = [1, 2, 2.5, 5];
-// Absorbs the rounding error of a quotient such as 1.1 / 0.1.
-const EPSILON = 1e-9;
+// A fraction of the domain's width, which absorbs the rounding error of a quotient such as 1.1 / 0.1.
+const DOMAIN_TOLERANCE = 1e-9;
 const MIN_DOMAIN_WIDTH = 1e-300;
 const YEAR_MS = 365.25 * DAY_MS;
 
@@ -49,8 +49,7 @@ function listRoundSteps(span, isInteger) {
     .filter((step) => !isInteger || Number.isInteger(step));
 }
 
-const floorMultiple = (value, step) => Math.floor(value / step + EPSILON);
-const ceilMultiple = (value, step) => Math.ceil(value / step - EPSILON);
+const countTicks = ([first, last]) => last - first + 1;
 const listMultiples = (first, last, step) =>
   range(first, last + 1).map((multiple) => Number((multiple * step).toPrecision(15)));
 
@@ -82,10 +81,15 @@ function labelTicks(values, step, { scale = 1, prefix = '', suffix = '' }) {
  */
 export function buildValueAxis(min, max, valueFormat = {}) {
   const [low, high] = widenDomain(min, max, 0.1);
+  const tolerance = (high - low) * DOMAIN_TOLERANCE;
+  const findMultiples = (step) => [
+    Math.floor((low + tolerance) / step),
+    Math.ceil((high - tolerance) / step),
+  ];
   const step = listRoundSteps(high - low, valueFormat.isInteger).find(
-    (candidate) => ceilMultiple(high, candidate) - floorMultiple(low, candidate) < MAX_Y_TICK_COUNT,
+    (candidate) => countTicks(findMultiples(candidate)) <= MAX_Y_TICK_COUNT,
   );
-  const values = listMultiples(floorMultiple(low, step), ceilMultiple(high, step), step);
+  const values = listMultiples(...findMultiples(step), step);
   return { domain: [values[0], values[values.length - 1]], ticks: labelTicks(values, step, valueFormat) };
 }
 
@@ -96,7 +100,6 @@ export function buildValueAxis(min, max, valueFormat = {}) {
 export function buildFittedAxis(min, max, valueFormat = {}) {
   const [low, high] = widenDomain(min, max, 0.1);
   const findMultiples = (step) => [Math.round(low / step), Math.round(high / step)];
-  const countTicks = ([first, last]) => last - first + 1;
   const step = listRoundSteps(high - low, valueFormat.isInteger).find(
     (candidate) => countTicks(findMultiples(candidate)) <= MAX_Y_TICK_COUNT,
   );
@@ -114,10 +117,15 @@ export function buildFittedAxis(min, max, valueFormat = {}) {
 export function buildNumberAxis(min, max, { isYear = false, ...valueFormat } = {}) {
   const domain = widenDomain(min, max, 1e-3);
   const [low, high] = domain;
+  const tolerance = (high - low) * DOMAIN_TOLERANCE;
+  const findMultiples = (step) => [
+    Math.ceil((low - tolerance) / step),
+    Math.floor((high + tolerance) / step),
+  ];
   const step = listRoundSteps(high - low, isYear || valueFormat.isInteger).find(
-    (candidate) => floorMultiple(high, candidate) - ceilMultiple(low, candidate) < MAX_X_TICK_COUNT,
+    (candidate) => countTicks(findMultiples(candidate)) <= MAX_X_TICK_COUNT,
   );
-  const values = listMultiples(ceilMultiple(low, step), floorMultiple(high, step), step);
+  const values = listMultiples(...findMultiples(step), step);
   const ticks = isYear
     ? values.map((value) => ({ value, label: String(value) }))
     : labelTicks(values, step, valueFormat);

@@ -20,6 +20,7 @@ describe('buildValueAxis', () => {
     [0, 1_400_000, ['0', '0.5M', '1M', '1.5M']],
     [10_001, 10_004, ['10,001', '10,002', '10,003', '10,004']],
     [0, 3e-9, ['0', '1e-9', '2e-9', '3e-9']],
+    [-250_001, 1e15, ['0', '250T', '500T', '750T', '1,000T']],
     [1e-9, 1e15, ['0', '250T', '500T', '750T', '1,000T']],
   ])('labels the range %d to %d', (min, max, expectedLabels) => {
     expect(listLabels(buildValueAxis(min, max))).toEqual(expectedLabels);
