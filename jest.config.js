@@ -38,6 +38,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      setupFiles: ['<rootDir>/tests/support/setUpProperties.js'],
       testMatch: ['<rootDir>/**/*.test.js'],
       testPathIgnorePatterns: [
         '/node_modules/',

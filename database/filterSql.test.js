@@ -6,7 +6,7 @@ import { DAY_MS, formatIsoDate } from '../utils/formatDate';
 import { MAX_COLUMN_COUNT } from '../utils/limits';
 import { getUserMessage } from '../utils/messages';
 
-const PROPERTY_OPTIONS = { seed: 20_240_229, numRuns: 150 };
+const PROPERTY_OPTIONS = { numRuns: 150 };
 
 async function search(type, cells, condition, format) {
   const { services, dataset, column } = await openColumn(type, cells, format);

@@ -61,7 +61,6 @@ test('any pool gives distinct numbers within it, a bonus from that pool included
         }
       },
     ),
-    { seed: 10 },
   );
 });
 

@@ -33,6 +33,5 @@ test('an entry has the content and the checksum of its chunks, however they are 
         crc32(content),
       );
     }),
-    { seed: 6 },
   );
 });

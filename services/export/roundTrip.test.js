@@ -77,7 +77,7 @@ test.each(['csv', 'xlsx', 'xls'])('%s imports again with the same columns and va
         toValues(COLUMNS, expectedRows),
       );
     }),
-    { seed: 6, numRuns: 30 },
+    { numRuns: 30 },
   );
 });
 

@@ -26,6 +26,6 @@ test('any positive prices get two to six positive ticks that enclose them', () =
       expect(ticks.length).toBeGreaterThanOrEqual(2);
       expect(ticks.length).toBeLessThanOrEqual(6);
     }),
-    { seed: 1, numRuns: 500 },
+    { numRuns: 500 },
   );
 });

@@ -44,9 +44,9 @@ function wrapLine(text, maxWidth) {
     const code = text.charCodeAt(index);
     const codeUnitWidth = getCodeUnitWidth(code);
     width += codeUnitWidth;
-    if (code === SPACE_CODE) {
-      wordStart = index + 1;
-    } else if (width > maxWidth && codeUnitWidth > 0 && index > lineStart) {
+    if (code === SPACE_CODE) wordStart = index + 1;
+    // A word that moves to the next line may be too long for that line too.
+    while (width > maxWidth && code !== SPACE_CODE && codeUnitWidth > 0 && index > lineStart) {
       const lineEnd = wordStart > lineStart ? wordStart : index;
       lines.push(text.slice(lineStart, lineEnd).trimEnd());
       lineStart = lineEnd;

@@ -89,7 +89,7 @@ test('the streamed writer and SheetJS give the same cells', async () => {
         await readCells(WRITERS['SheetJS XLSX'], sheet),
       );
     }),
-    { seed: 6, numRuns: 40 },
+    { numRuns: 40 },
   );
 });
 
