@@ -1,16 +1,12 @@
 import { MAX_ROW_COUNT } from '../../utils/limits';
-import { EMPTY_MARKERS, parsePlainCells, startsWithTextWord } from '../values';
-import { parseCoordinate } from '../values/coordinates';
-import { evaluateDate, parseIsoDay, splitDate } from '../values/dates';
-import { evaluateNumber, isCode, parsePlainNumber, splitNumber } from '../values/numbers';
+import { isCode, isDigitCode } from '../values/numbers';
 
 export const MIN_MATCH_RATIO = 0.9;
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 // With more text cells than this, no dataset has enough rows to reach `MIN_MATCH_RATIO`.
 const MAX_TEXT_COUNT = Math.ceil(MAX_ROW_COUNT * (1 - MIN_MATCH_RATIO));
-// Most text fails this quick test. The dash is the zero of an accounting format.
-const DIGIT_PATTERN = /[\d０-９-]/;
-const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}\.\d{3}$/;
+// A number whose only separator may also group thousands.
+const THOUSANDS_PATTERN = /^\s*[-+]?[1-9]\d{0,2}[.,]\d{3}\s*$/;
 
 /**
  * Returns the counts from which `resolveColumns` chooses a column's type and format. They cover every
@@ -49,117 +45,81 @@ function addCurrency(profile, currencySymbol, currencyPosition) {
   if (profile.currency.currencySymbol !== currencySymbol) profile.hasMixedCurrencies = true;
 }
 
-function addFormattedNumber(profile, text) {
-  const parts = splitNumber(text);
-  const pointValue = parts && evaluateNumber(parts, '.');
-  const commaValue = parts && evaluateNumber(parts, ',');
-  if (pointValue === null && commaValue === null) return false;
-  if (pointValue !== null) profile.pointCount += 1;
-  if (commaValue !== null) profile.commaCount += 1;
-  if (pointValue !== commaValue) profile.separatorExample ??= text;
+function addNumber(profile, { text, parts, values }) {
+  const dependsOnSeparator = values['.'] !== values[','];
+  if (values['.'] !== null) profile.pointCount += 1;
+  if (values[','] !== null) profile.commaCount += 1;
+  if (dependsOnSeparator) profile.separatorExample ??= text;
   if (isCode(text)) profile.hasCode = true;
-  else if (text !== parts.digits || pointValue !== commaValue) profile.fractionCount += 1;
+  else if (text !== parts.digits || dependsOnSeparator) profile.fractionCount += 1;
   if (parts.isPercent) profile.percentCount += 1;
   if (parts.currencyPrefix) addCurrency(profile, parts.currencyPrefix, 'prefix');
   if (parts.currencySuffix) addCurrency(profile, parts.currencySuffix, 'suffix');
-  return true;
 }
 
-function addUnorderedDate(profile, parts, text) {
-  const values = DATE_ORDERS.map((order) => evaluateDate(parts, order));
-  values.forEach((value, index) => {
-    if (value === null) return;
-    const dates = profile.datesByOrder[DATE_ORDERS[index]];
-    dates.count += 1;
-    dates.min = Math.min(dates.min, value);
-    dates.max = Math.max(dates.max, value);
-  });
-  if (values.every((value) => value === null)) return false;
-  if (values[0] !== values[1]) profile.dateExample ??= text;
+function extendDates(dates, value) {
+  if (value === null) return;
+  dates.count += 1;
+  if (value < dates.min) dates.min = value;
+  if (value > dates.max) dates.max = value;
+}
+
+function addUnorderedDate(profile, { text, parts, values }) {
+  extendDates(profile.datesByOrder.dmy, values.dmy);
+  extendDates(profile.datesByOrder.mdy, values.mdy);
+  extendDates(profile.datesByOrder.ymd, values.ymd);
+  if (values.dmy !== values.mdy) profile.dateExample ??= text;
   if (profile.dateStyle?.order !== null) profile.dateStyle = parts;
-  return true;
 }
 
-function addDate(profile, text) {
-  const parts = splitDate(text);
-  if (!parts) return false;
-  if (parts.time.offsetMs !== null) profile.hasOffsets = true;
-  if (parts.order === null) return addUnorderedDate(profile, parts, text);
-  if (evaluateDate(parts) === null) return false;
+function addFixedDate(profile, { parts }) {
   profile.fixedDateCount += 1;
   profile.dateStyle ??= parts;
   // "2010-11" may be November 2010 or the financial year that ends in 2011.
   if (!parts.hasDay && (+parts.first + 1) % 100 === +parts.second) profile.fiscalYearCount += 1;
-  return true;
-}
-
-function addIsoDay(profile, cell) {
-  profile.filledCount += 1;
-  // The first date sets the column's style.
-  if (profile.dateStyle === null) addDate(profile, cell);
-  else profile.fixedDateCount += 1;
-}
-
-function addOtherCell(profile, cell) {
-  const text = cell.trim();
-  const lowerCaseText = text.toLowerCase();
-  if (EMPTY_MARKERS.has(lowerCaseText)) return;
-  profile.filledCount += 1;
-  if (startsWithTextWord(lowerCaseText)) {
-    profile.textCount += 1;
-    return;
-  }
-  const isCoordinate =
-    profile.coordinateType !== null && parseCoordinate(text, profile.coordinateType) !== null;
-  if (isCoordinate) profile.coordinateCount += 1;
-  const isValue = DIGIT_PATTERN.test(text) && (addDate(profile, text) || addFormattedNumber(profile, text));
-  if (!isValue && !isCoordinate) profile.textCount += 1;
 }
 
 /** Whether `profile` holds so much text that no further cell can change its type. */
 export const isTextCertain = (profile) => profile.textCount > profile.maxTextCount;
 
-/** Counts `cells`, of which those with an entry in `values` are bare decimals. */
-function addDecimalColumn(profile, cells, values) {
-  let integerCount = 0;
-  let fractionCount = 0;
-  for (let index = 0; index < cells.length; index += 1) {
-    const cell = cells[index];
-    if (values[index] === null) {
-      addOtherCell(profile, cell);
-      continue;
-    }
-    const pointIndex = cell.indexOf('.');
-    if (pointIndex === -1) {
-      integerCount += 1;
-      if (isCode(cell)) profile.hasCode = true;
-      continue;
-    }
-    if (fractionCount === 0) profile.separatorExample ??= cell;
-    fractionCount += 1;
-    if (cell.length - pointIndex === 4 && THOUSANDS_PATTERN.test(cell)) profile.commaCount += 1;
+/** Counts a result of `readCell` in `profile`. */
+export function addReading(profile, reading) {
+  const { kind, parts, isCoordinate } = reading;
+  if (kind === 'empty') return;
+  profile.filledCount += 1;
+  if (isCoordinate) profile.coordinateCount += 1;
+  if (kind === 'number') {
+    addNumber(profile, reading);
+  } else if (kind === 'date') {
+    if (parts.time.offsetMs !== null) profile.hasOffsets = true;
+    if (parts.order === null) addUnorderedDate(profile, reading);
+    else addFixedDate(profile, reading);
+  } else if (!isCoordinate) {
+    profile.textCount += 1;
   }
-  profile.filledCount += integerCount + fractionCount;
-  profile.pointCount += integerCount + fractionCount;
-  profile.coordinateCount += integerCount + fractionCount;
-  profile.commaCount += integerCount;
-  profile.fractionCount += fractionCount;
 }
 
-/** Counts the text `cell` in `profile`. */
-export function addCell(profile, cell) {
-  if (isTextCertain(profile)) return;
-  if (parseIsoDay(cell) === null) addDecimalColumn(profile, [cell], [parsePlainNumber(cell)]);
-  else addIsoDay(profile, cell);
-}
-
-/** Counts one or more text `cells` in `profile`, and returns their result of `parsePlainCells`. */
-export function addCells(profile, cells) {
-  const plainColumn = parsePlainCells(cells);
-  const { form, values } = plainColumn;
-  if (form === 'decimal') addDecimalColumn(profile, cells, values);
-  else cells.forEach((cell, index) => (values[index] === null ? addCell : addIsoDay)(profile, cell));
-  return plainColumn;
+/** Counts a `cell` that `parsePlainNumber` accepts under `decimalSeparator`, which needs no reading. */
+export function addPlainNumber(profile, cell, decimalSeparator) {
+  const separatorIndex = cell.indexOf(decimalSeparator);
+  profile.filledCount += 1;
+  profile.coordinateCount += 1;
+  if (separatorIndex === -1) {
+    if (isCode(cell)) profile.hasCode = true;
+  } else {
+    profile.fractionCount += 1;
+    profile.separatorExample ??= cell.trim();
+    // The pattern is slow in Hermes, and any other number of decimals rules it out.
+    const mayHaveThreeDecimals =
+      cell.length - separatorIndex > 3 && !isDigitCode(cell.charCodeAt(separatorIndex + 4));
+    if (!(mayHaveThreeDecimals && THOUSANDS_PATTERN.test(cell))) {
+      if (decimalSeparator === '.') profile.pointCount += 1;
+      else profile.commaCount += 1;
+      return;
+    }
+  }
+  profile.pointCount += 1;
+  profile.commaCount += 1;
 }
 
 /** Counts a workbook's typed number, which fits either decimal separator. */

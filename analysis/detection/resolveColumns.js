@@ -1,4 +1,5 @@
-import { addCell, createColumnProfile, DATE_ORDERS, isTextCertain, MIN_MATCH_RATIO } from './columnProfile';
+import { createColumnProfile, DATE_ORDERS, isTextCertain, MIN_MATCH_RATIO } from './columnProfile';
+import { createCellScanner } from './createCellScanner';
 
 const MONTH_FIRST_REGIONS = new Set(['US', 'PH', 'FM', 'MH', 'PW', 'PR', 'GU', 'AS', 'VI', 'MP']);
 
@@ -149,7 +150,7 @@ export function resolveColumns(inputs, context) {
 export function createFormatDetector(override, regionCode) {
   const profile = createColumnProfile({ isTypeFixed: true });
   return {
-    addCell: (cell) => addCell(profile, cell),
+    addCell: createCellScanner(profile),
     getFormat: () => resolveColumns([{ profile, override }], { regionCode }).columns[0].format,
   };
 }

@@ -14,7 +14,7 @@ const parseDecimal = (text = '0') => Number(text.replace(',', '.'));
  * coordinate has no thousands, so a point and a comma are both decimal separators.
  */
 export function parseCoordinate(cell, type) {
-  const plainValue = parsePlainNumber(cell);
+  const plainValue = parsePlainNumber(cell, '.');
   if (plainValue !== null) return plainValue;
   const match = COORDINATE_PATTERN.exec(cell.trim());
   if (!match) return /e/i.test(cell) ? parseNumber(cell) : null;

@@ -120,7 +120,7 @@ export function evaluateDate({ first, second, third, order, time }, dateOrder) {
 }
 
 /** Returns the value of `cell` if it is exactly "YYYY-MM-DD", the commonest form, and otherwise null. */
-export function parseIsoDay(cell) {
+function parseIsoDay(cell) {
   if (cell.length !== 10 || cell[4] !== '-' || cell[7] !== '-') return null;
   return createEpochMs(parseDigits(cell, 0, 4), parseDigits(cell, 5, 7), parseDigits(cell, 8, 10));
 }
@@ -134,10 +134,13 @@ export function parseDate(cell, dateOrder) {
 }
 
 /** Returns `[writtenEpochMs, instantEpochMs]`, or null. A date without an offset counts as UTC. */
+export function pairWithInstant(writtenEpochMs, parts) {
+  return writtenEpochMs === null ? null : [writtenEpochMs, writtenEpochMs - (parts.time.offsetMs ?? 0)];
+}
+
 export function parseDateWithInstant(cell, dateOrder) {
   const parts = splitDate(cell.trim());
-  const writtenEpochMs = parts && evaluateDate(parts, dateOrder);
-  return writtenEpochMs === null ? null : [writtenEpochMs, writtenEpochMs - (parts.time.offsetMs ?? 0)];
+  return pairWithInstant(parts && evaluateDate(parts, dateOrder), parts);
 }
 
 /** Returns the text that `parseDate` reads back as `epochMs`: ISO unless there is a `dateSeparator`. */

@@ -1,6 +1,6 @@
 import { parseCoordinate } from './coordinates';
-import { DATE_WORD_PREFIXES, formatDateCell, parseDate, parseDateWithInstant, parseIsoDay } from './dates';
-import { CURRENCY_CODES, formatNumberCell, parseNumber, parsePlainNumbers } from './numbers';
+import { DATE_WORD_PREFIXES, formatDateCell, parseDate, parseDateWithInstant } from './dates';
+import { CURRENCY_CODES, formatNumberCell, parseNumber } from './numbers';
 
 // A column is `{ id, index, name, type, format }`. `format` may hold:
 //   decimalSeparator  '.' or ','
@@ -72,7 +72,7 @@ export function createValueParser({ type, format: { dateOrder, decimalSeparator 
 }
 
 /** Like `createValueParser`, but a date with `hasOffsets` gives `[writtenEpochMs, instantEpochMs]`. */
-function createStoredValueParser(column) {
+export function createStoredValueParser(column) {
   const { dateOrder, hasOffsets } = column.format;
   if (column.type === 'date' && hasOffsets) return (cell) => parseDateWithInstant(cell, dateOrder);
   return createValueParser(column);
@@ -85,42 +85,6 @@ export function createRowParser(columns) {
     const values = new Array(parsers.length);
     for (let index = 0; index < values.length; index += 1) values[index] = parsers[index](cells[index]);
     return values;
-  };
-}
-
-/**
- * Parses the commonest forms among one column's `cells`, which import then uses for both detection
- * and storage. Returns `{ form, values }`: `form` is 'isoDay' or 'decimal', and other cells give null.
- */
-export function parsePlainCells(cells) {
-  return parseIsoDay(cells[0]) === null
-    ? { form: 'decimal', values: parsePlainNumbers(cells) }
-    : { form: 'isoDay', values: cells.map(parseIsoDay) };
-}
-
-/** Whether a result of `parsePlainCells` in `form` equals the stored value in `column`. */
-function isStoredForm(form, { type, format }) {
-  if (form === 'isoDay') return type === 'date' && !format.hasOffsets;
-  return form === 'decimal' && isNumericType(type) && format.decimalSeparator !== ',';
-}
-
-/**
- * Returns `parseRows(rows, plainColumns)`, which gives the `parsed_values` of each row of cells.
- * `plainColumns` may hold a column's result of `parsePlainCells`, whose values are not parsed again.
- */
-export function createBatchParser(columns) {
-  const parsers = columns.map(createStoredValueParser);
-  return (rows, plainColumns) => {
-    const parsedRows = rows.map(() => new Array(columns.length));
-    parsers.forEach((parseValue, index) => {
-      const plainColumn = plainColumns[index];
-      const values =
-        plainColumn && isStoredForm(plainColumn.form, columns[index]) ? plainColumn.values : null;
-      for (let position = 0; position < rows.length; position += 1) {
-        parsedRows[position][index] = values?.[position] ?? parseValue(rows[position][index]);
-      }
-    });
-    return parsedRows;
   };
 }
 

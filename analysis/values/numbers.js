@@ -6,21 +6,23 @@ const NUMBER_PATTERN = new RegExp(
   `^(${SIGN})?\\s?(?:(${CURRENCY})\\s*)?(${SIGN}|\\()?([.,]?\\d(?:[\\d.,'’\\s]*\\d)?\\.?)(?:[eE]([-+]?\\d+))?` +
     `\\s?([kKMB%])?(\\))?\\s*(${CURRENCY})?(-)?$`,
 );
-// Groups have three digits, or two before the last in the Indian style.
+// The integer digits, ungrouped or grouped, and the decimals. Groups have three digits, or two before the last in the Indian style.
 const DIGITS_PATTERNS = {
-  '.': /^(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
-  ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
+  '.': /^(?:(\d*)|([1-9]\d{0,2}(?:[,'’\s]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}))(?:\.(\d*))?$/,
+  ',': /^(?:(\d*)|([1-9]\d{0,2}(?:[.'’\s]\d{3})+))(?:,(\d+))?$/,
 };
 const EXPONENTS_BY_SUFFIX = { k: 3, K: 3, M: 6, B: 9, '%': -2 };
 const CODE_PATTERN = /^(?:0\d{2,}|\+\d{10,}|-?\d{16,})$/;
 // Excel's accounting format writes zero as a dash beside the currency.
 const ACCOUNTING_ZERO_PATTERN = new RegExp(`^(?:(?:${CURRENCY})\\s*-|-\\s*(?:${CURRENCY}))$`);
 const FULL_WIDTH_DIGIT_PATTERN = /[０-９]/;
-// `Number` also accepts spaces, a plus sign, exponents and other bases, which a bare decimal lacks.
-const PLAIN_CHARACTERS_PATTERN = /^[\d.-]*$/;
-// Up to this many digits, dividing an integer by a power of ten rounds as `Number` does.
-const MAX_EXACT_DIGIT_COUNT = 15;
-const [MINUS, POINT, ZERO] = ['-', '.', '0'].map((character) => character.charCodeAt(0));
+const PLAIN_PATTERNS = { '.': /^-?\d+(?:\.\d+)?$/, ',': /^-?\d+(?:,\d+)?$/ };
+
+const { MAX_VALUE } = Number;
+const ZERO_CODE = 48;
+const NINE_CODE = 57;
+
+export const isDigitCode = (code) => code >= ZERO_CODE && code <= NINE_CODE;
 
 /**
  * Splits trimmed `text` into `{ digits, exponent, isNegative, isPercent, currencyPrefix,
@@ -49,55 +51,33 @@ export function splitNumber(text) {
 export function evaluateNumber({ digits, exponent, isNegative }, decimalSeparator) {
   const match = DIGITS_PATTERNS[decimalSeparator].exec(digits);
   if (!match) return null;
+  const integerDigits = match[1] ?? match[2].replace(/\D/g, '');
   // Scaling through the exponent keeps 4.96% at exactly 0.0496.
-  const value = Number(`${match[1].replace(/\D/g, '')}.${match[2] ?? ''}e${exponent}`);
+  const value = +(integerDigits + '.' + (match[3] ?? '') + 'e' + exponent);
   if (!Number.isFinite(value)) return null;
   return isNegative ? 0 - value : value;
 }
 
 /**
- * Returns the value of `text` if it is a short bare decimal such as "-12.5", and otherwise null. Most
- * cells are, and in Hermes this loop is faster than one call of a regular expression.
+ * Returns the value of `text` if it is a bare decimal such as "-12.5", as most cells are. Returns
+ * null for text that needs `splitNumber`.
  */
-export function parsePlainNumber(text) {
-  const { length } = text;
-  const isNegative = text.charCodeAt(0) === MINUS;
-  let digits = 0;
-  let digitCount = 0;
-  let divisor = 0;
-  for (let index = isNegative ? 1 : 0; index < length; index += 1) {
-    const digit = text.charCodeAt(index) - ZERO;
-    if (digit >= 0 && digit <= 9) {
-      digits = digits * 10 + digit;
-      digitCount += 1;
-      divisor *= 10;
-    } else if (digit === POINT - ZERO && divisor === 0) divisor = 1;
-    else return null;
-  }
-  if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return null;
-  return (isNegative ? 0 - digits : digits) / (divisor || 1);
-}
-
-/**
- * Returns the value of each bare decimal among `cells`, and null for the others. One match over the
- * joined cells costs little, and after it the native conversion is several times faster than a loop.
- */
-export function parsePlainNumbers(cells) {
-  if (!PLAIN_CHARACTERS_PATTERN.test(cells.join(''))) return cells.map(parsePlainNumber);
-  const values = new Array(cells.length);
-  for (let index = 0; index < values.length; index += 1) {
-    const cell = cells[index];
-    const value = +cell;
-    // Adding 0 turns -0 into 0.
-    values[index] = cell !== '' && value > -Infinity && value < Infinity ? value + 0 : null;
-  }
-  return values;
+export function parsePlainNumber(text, decimalSeparator) {
+  if (decimalSeparator === ',') return PLAIN_PATTERNS[','].test(text) ? +text.replace(',', '.') + 0 : null;
+  const value = +text;
+  if (!(value >= -MAX_VALUE && value <= MAX_VALUE)) return null;
+  // The conversion also accepts blank text and other bases ("0x1F"), which give no negative number or
+  // fraction and do not start with 1 to 9. That spares most cells the pattern, which is slow in Hermes.
+  const firstCode = text.charCodeAt(0);
+  if ((firstCode > ZERO_CODE && firstCode <= NINE_CODE) || (value < 1 && value !== 0)) return value;
+  // Adding 0 turns -0 into 0.
+  return PLAIN_PATTERNS['.'].test(text) ? value + 0 : null;
 }
 
 /** Returns the number that `cell` spells, or null. */
 export function parseNumber(cell, decimalSeparator = '.') {
-  const plainValue = parsePlainNumber(cell);
-  if (plainValue !== null && (decimalSeparator === '.' || !cell.includes('.'))) return plainValue;
+  const plainValue = parsePlainNumber(cell, decimalSeparator);
+  if (plainValue !== null) return plainValue;
   const parts = splitNumber(cell.trim());
   return parts && evaluateNumber(parts, decimalSeparator);
 }
@@ -105,9 +85,10 @@ export function parseNumber(cell, decimalSeparator = '.') {
 /** Whether `cell` is a number under either decimal separator. */
 export const isNumber = (cell) => (parseNumber(cell, '.') ?? parseNumber(cell, ',')) !== null;
 
-/** Whether trimmed `text` is an integer that a number would damage: "00420", a phone number, or over 15 digits. */
+/** Whether `text` is an integer that a number would damage: "00420", a phone number, or over 15 digits. */
 export function isCode(text) {
-  return (text.length > 15 || text[0] === '0' || text[0] === '+') && CODE_PATTERN.test(text);
+  const isCandidate = text.length > 15 || (text.length > 2 && (text[0] === '0' || text[0] === '+'));
+  return isCandidate && CODE_PATTERN.test(text.trim());
 }
 
 /** Returns the digits of `value` times 100. Moving the decimal point adds no rounding error. */

@@ -1,14 +1,14 @@
 import { createColumnNames, detectCoordinateTypes } from '../../analysis/detection/columnNames';
-import {
-  addCells,
-  addTypedNumber,
-  createColumnProfile,
-  isTextCertain,
-} from '../../analysis/detection/columnProfile';
+import { addTypedNumber, createColumnProfile } from '../../analysis/detection/columnProfile';
+import { createCellScanner, UNTYPED_COLUMN } from '../../analysis/detection/createCellScanner';
 import { resolveColumns } from '../../analysis/detection/resolveColumns';
+import { createStoredValueParser, isNumericType } from '../../analysis/values';
 import { describeNumberCell, formatWorkbookCell, isFilledCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../../utils/limits';
+
+// The distinct cells whose parse is kept, over all columns. Each takes a few hundred bytes.
+const MAX_CACHED_CELL_COUNT = 100_000;
 
 export function checkRowCount(rowCount) {
   if (rowCount > MAX_ROW_COUNT) {
@@ -30,43 +30,46 @@ export function createDataRowTest({ startRowIndex, headerRow }) {
   return ({ index, cells }) => index >= firstDataRowIndex && !(canRepeat && repeatsHeader(cells));
 }
 
-/** Like `addCells` for a workbook's `cells`, whose unformatted numbers need no parsing. */
-function addWorkbookCells(profile, cells) {
-  const values = new Array(cells.length).fill(null);
-  const texts = [];
-  for (let index = 0; index < cells.length; index += 1) {
-    const cell = cells[index];
-    const number = typeof cell === 'string' ? null : describeNumberCell(cell);
-    if (number) addTypedNumber(profile, number);
-    else if (cell !== '') texts.push(formatWorkbookCell(cell));
-    if (typeof cell === 'number') values[index] = cell;
-  }
-  if (texts.length > 0) addCells(profile, texts);
-  return { form: 'decimal', values };
-}
-
-function getColumnCells(rows, columnIndex) {
-  const cells = new Array(rows.length);
-  for (let index = 0; index < cells.length; index += 1) cells[index] = rows[index].cells[columnIndex] ?? '';
-  return cells;
+/** Like `createCellScanner` for a workbook's cells, whose typed numbers need no detection. */
+function createWorkbookCellScanner(profile, column, maxCacheSize) {
+  const scanText = createCellScanner(profile, column, maxCacheSize);
+  const parseValue = createStoredValueParser(column);
+  const isNumeric = isNumericType(column.type);
+  return (cell) => {
+    const number = describeNumberCell(cell);
+    if (!number) return scanText(formatWorkbookCell(cell));
+    addTypedNumber(profile, number);
+    if (isNumeric && typeof cell === 'number') return cell;
+    return parseValue(formatWorkbookCell(cell, column.format.decimalSeparator));
+  };
 }
 
 /**
  * Follows the rows of a table and resolves its layout: `{ firstColumnIndex, columns, questions,
- * rowCount, repeatedHeaderCount, extraColumnCount }`.
+ * rowCount, repeatedHeaderCount, extraColumnCount }`. The rows are parsed under `assumedLayout`.
  */
-export function createTableProfiler(plan) {
+export function createTableProfiler(plan, assumedLayout = { firstColumnIndex: 0, columns: [] }) {
   const { source, headerRow, startRowIndex, options } = plan;
   const headerTexts = headerRow?.cells ?? [];
   const coordinateTypes = detectCoordinateTypes(headerTexts);
   const isDataRow = createDataRowTest(plan);
-  const addColumnCells = source.sourceType === 'csv' ? addCells : addWorkbookCells;
+  const createScanner = source.sourceType === 'csv' ? createCellScanner : createWorkbookCellScanner;
+  const assumedColumnCount = assumedLayout.columns.length;
+  const maxCacheSize = assumedColumnCount === 0 ? 0 : MAX_CACHED_CELL_COUNT / assumedColumnCount;
   // By the column's index in the sheet.
   const profiles = [];
+  const scanners = [];
   let firstColumnIndex = Infinity;
   let endColumnIndex = 0;
   let rowCount = 0;
   let repeatedHeaderCount = 0;
+
+  function addProfile(index) {
+    const isTypeFixed = Boolean(options.columnOverrides[index]?.type);
+    const column = assumedLayout.columns[index - assumedLayout.firstColumnIndex] ?? UNTYPED_COLUMN;
+    profiles[index] = createColumnProfile({ coordinateType: coordinateTypes[index], isTypeFixed });
+    scanners[index] = createScanner(profiles[index], column, maxCacheSize);
+  }
 
   function includeColumn(index) {
     firstColumnIndex = Math.min(firstColumnIndex, index);
@@ -74,10 +77,7 @@ export function createTableProfiler(plan) {
     if (endColumnIndex - firstColumnIndex > MAX_COLUMN_COUNT) {
       throw new AppError('TOO_MANY_COLUMNS', `column ${index} exceeds MAX_COLUMN_COUNT ${MAX_COLUMN_COUNT}`);
     }
-    while (profiles.length <= index) {
-      const isTypeFixed = Boolean(options.columnOverrides[profiles.length]?.type);
-      profiles.push(createColumnProfile({ coordinateType: coordinateTypes[profiles.length], isTypeFixed }));
-    }
+    while (profiles.length <= index) addProfile(profiles.length);
   }
 
   function includeFilledColumns({ cells }) {
@@ -88,9 +88,18 @@ export function createTableProfiler(plan) {
     }
   }
 
+  function scanRow({ cells }) {
+    const values = new Array(endColumnIndex - firstColumnIndex);
+    for (let position = 0, index = firstColumnIndex; index < endColumnIndex; position += 1, index += 1) {
+      const scanCell = scanners[index];
+      values[position] = scanCell(cells[index] ?? '');
+    }
+    return values;
+  }
+
   /**
-   * Profiles the data rows among `rows` and returns `{ dataRows, plainColumns }`. `plainColumns` has
-   * the values parsed on the way, by the column's index in the sheet.
+   * Profiles the data rows among `rows` and returns `{ dataRows, parsedRows }`. `parsedRows` holds
+   * their values, which are valid only if the resolved layout agrees with `assumedLayout`.
    */
   function addRows(rows) {
     const dataRows = rows.filter(isDataRow);
@@ -100,12 +109,7 @@ export function createTableProfiler(plan) {
       repeatedHeaderCount += rows.filter((row) => row.index > startRowIndex && !isDataRow(row)).length;
     }
     dataRows.forEach(includeFilledColumns);
-    const plainColumns = profiles.map((profile, index) =>
-      index < firstColumnIndex || dataRows.length === 0 || isTextCertain(profile)
-        ? null
-        : addColumnCells(profile, getColumnCells(dataRows, index)),
-    );
-    return { dataRows, plainColumns };
+    return { dataRows, parsedRows: dataRows.map(scanRow) };
   }
 
   function resolveLayout({ decimalSeparator, dateOrder, regionCode }) {
@@ -132,5 +136,6 @@ export function createTableProfiler(plan) {
 
   headerTexts.forEach((text, index) => isFilledCell(text) && includeColumn(index));
   const headerEndIndex = endColumnIndex;
+  assumedLayout.columns.forEach(({ index }) => includeColumn(assumedLayout.firstColumnIndex + index));
   return { addRows, resolveLayout };
 }

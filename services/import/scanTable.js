@@ -1,5 +1,4 @@
 import { createTotalsDetector } from '../../analysis/detection/createTotalsDetector';
-import { createBatchParser } from '../../analysis/values';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
 import { MAX_ROW_COUNT } from '../../utils/limits';
 import { checkRowCount, createDataRowTest, createTableProfiler } from './createTableProfiler';
@@ -43,17 +42,14 @@ async function countRows(plan, signal) {
 
 /** Reads every row under `layout`, and profiles it too, which shows whether `layout` was right. */
 async function readRows(plan, layout, storeRows, { signal, onProgress }) {
-  const profiler = createTableProfiler(plan);
+  const profiler = createTableProfiler(plan, layout);
   const formatCells = createCellFormatter(layout, plan.source);
-  const parseRows = createBatchParser(layout.columns);
   const totals = createTotalsDetector(layout.columns);
   let rowCount = 0;
   let hasInvalidBytes = false;
 
-  function convertRows(rows, plainColumns) {
-    const cellRows = rows.map(({ cells }) => formatCells(cells));
-    const parsedRows = parseRows(cellRows, plainColumns.slice(layout.firstColumnIndex));
-    const pairs = cellRows.map((cells, position) => [cells, parsedRows[position]]);
+  function convertRows(rows, parsedRows) {
+    const pairs = rows.map(({ cells }, position) => [formatCells(cells), parsedRows[position]]);
     totals.addRows(rows, pairs);
     return pairs;
   }
@@ -63,8 +59,8 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
     plan.sheet,
     { columnCount: layout.columns.length, signal },
     async (batch) => {
-      const { dataRows, plainColumns } = profiler.addRows(batch.rows);
-      if (dataRows.length > 0) await storeRows(rowCount, convertRows(dataRows, plainColumns));
+      const { dataRows, parsedRows } = profiler.addRows(batch.rows);
+      if (dataRows.length > 0) await storeRows(rowCount, convertRows(dataRows, parsedRows));
       rowCount += dataRows.length;
       hasInvalidBytes = batch.hasInvalidBytes;
       onProgress?.(batch.progress);
