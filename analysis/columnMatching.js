@@ -1,5 +1,5 @@
 import { createColumnNames } from './detection/columnNames';
-import { createRowParser, createValueParser, formatCell } from './values';
+import { createStoredValueParser, createValueParser, formatCell, isEmptyCell } from './values';
 
 // A CSV export puts an apostrophe before text that would run as a formula.
 const FORMULA_GUARD_PATTERN = /^'\s*(?=[=+\-@])/;
@@ -128,15 +128,26 @@ export function createRowConverter({ columns, sources }) {
   return (fileCells) => converters.map((convertCell) => convertCell(fileCells));
 }
 
-/** Returns `getRowKey(cells)`, equal for rows that have the same values in every one of `columns`. */
-export function createRowKeyReader(columns) {
-  const parseRow = createRowParser(columns);
-  return function getRowKey(rowCells) {
-    const cells = columns.map(({ index }) => rowCells[index].trim().replace(FORMULA_GUARD_PATTERN, ''));
-    const values = parseRow(cells);
-    return JSON.stringify(
-      cells.map((cell, position) => (columns[position].type === 'text' ? cell : (values[position] ?? cell))),
-    );
+const toKeyText = (text) => (text[0] === "'" ? text.replace(FORMULA_GUARD_PATTERN, '') : text);
+
+/**
+ * Returns `describeRow(cells)`, which gives `{ key, mismatchCount }` over `columns`. Rows that have the
+ * same values have the same `key`.
+ */
+export function createRowDescriber(columns) {
+  const parsers = columns.map((column) =>
+    column.type === 'text' ? () => null : createStoredValueParser(column),
+  );
+  return function describeRow(cells) {
+    let mismatchCount = 0;
+    const keyParts = columns.map((column, position) => {
+      const cell = cells[column.index];
+      const value = parsers[position](cell);
+      if (value !== null) return value;
+      if (column.type !== 'text' && !isEmptyCell(cell, column)) mismatchCount += 1;
+      return toKeyText(cell.trim());
+    });
+    return { key: JSON.stringify(keyParts), mismatchCount };
   };
 }
 

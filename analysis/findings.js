@@ -38,35 +38,41 @@ function describeChange(first, last, column, isPositiveScale) {
   return `${last > first ? 'up' : 'down'} ${amount}`;
 }
 
+// One pass over 200,000 values is as much as the interface can wait for.
+async function runPass(computeResult) {
+  await yieldIfDue();
+  return computeResult();
+}
+
 /**
  * Describes how `values` of `column` change over the ascending `dates`. Amounts that add up are
  * compared between the two halves of the period, and levels between the first date and the last.
  */
 export async function describePeriodChange(column, dates, values) {
   const pickDate = (date, index) => (values[index] === null ? null : date);
-  const [firstDate, lastDate] = [min(dates, pickDate), max(dates, pickDate)];
+  const firstDate = await runPass(() => min(dates, pickDate));
+  const lastDate = await runPass(() => max(dates, pickDate));
   if (firstDate === lastDate) return null;
-  await yieldIfDue();
-  const isPositiveScale = min(values) > 0;
+  const isPositiveScale = await runPass(() => min(values) > 0);
   const describeAmount = (value) => describeValue(value, column, 'rounded');
   const pickBetween = (start, end) => (value, index) =>
     dates[index] !== null && dates[index] >= start && dates[index] < end ? value : null;
 
   const [firstDay, endDay] = [Math.floor(firstDate / DAY_MS), Math.floor(lastDate / DAY_MS) + 1];
   const dayCount = Math.floor((endDay - firstDay) / 2);
-  const hasRepeatedDates = dates.some(
-    (date, index) => date !== null && Math.floor(date / DAY_MS) === Math.floor(dates[index - 1] / DAY_MS),
-  );
-  await yieldIfDue();
+  const repeatsDay = (date, index) =>
+    date !== null && Math.floor(date / DAY_MS) === Math.floor(dates[index - 1] / DAY_MS);
+  const hasRepeatedDates = await runPass(() => dates.some(repeatsDay));
   if (isAdditive(column) && hasRepeatedDates && dayCount > 0) {
-    const [first, last] = [firstDay, endDay - dayCount].map((day) =>
-      sum(values, pickBetween(day * DAY_MS, (day + dayCount) * DAY_MS)),
-    );
+    const sumDaysFrom = (day) =>
+      runPass(() => sum(values, pickBetween(day * DAY_MS, (day + dayCount) * DAY_MS)));
+    const [first, last] = [await sumDaysFrom(firstDay), await sumDaysFrom(endDay - dayCount)];
     const days = dayCount === 1 ? 'day' : formatCount(dayCount, 'day');
     return `From ${formatDay(firstDate)} to ${formatDay(lastDate)}, “${column.name}” came to ${describeAmount(first)} in the first ${days} and ${describeAmount(last)} in the last ${days}: ${describeChange(first, last, column, isPositiveScale)}.`;
   }
 
-  const [first, last] = [firstDate, lastDate].map((date) => mean(values, pickBetween(date, date + 1)));
+  const averageAt = (date) => runPass(() => mean(values, pickBetween(date, date + 1)));
+  const [first, last] = [await averageAt(firstDate), await averageAt(lastDate)];
   return `${hasRepeatedDates ? 'On average, ' : ''}“${column.name}” went from ${describeAmount(first)} on ${formatDate(firstDate)} to ${describeAmount(last)} on ${formatDate(lastDate)}: ${describeChange(first, last, column, isPositiveScale)}.`;
 }
 

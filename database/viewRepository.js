@@ -1,8 +1,9 @@
-import { getCellSql, getSortKeySql, getValueJsonSql } from './columnSql';
+import { getCellSql, getSortKeySql, getValueJsonSql, getValueSql } from './columnSql';
 import { buildFilterSql } from './filterSql';
 
 // A view selects and orders the rows of a dataset:
-// `{ filter, sort: { columnId, isDescending }, excludedRowIndex }`, each part optional.
+// `{ filter, sort: { columnId, isDescending, ignoresOffsets }, excludedRowIndex }`, each part optional.
+// Dates with UTC offsets sort by instant, or as they are written with `ignoresOffsets`.
 
 // A totals row stays below the rows that it sums, unless the user counts it as one of them.
 function buildOrderSql(dataset, { sort, excludedRowIndex = null }) {
@@ -12,7 +13,8 @@ function buildOrderSql(dataset, { sort, excludedRowIndex = null }) {
   if (!column) return 'row_index';
   const pinsTotalsRow = totalsRowIndex !== null && totalsRowIndex !== excludedRowIndex && !includesTotalsRow;
   const totalsSql = pinsTotalsRow ? `row_index = ${Number(totalsRowIndex)}, ` : '';
-  return `${totalsSql}${getSortKeySql(column)} ${sort.isDescending ? 'DESC' : 'ASC'} NULLS LAST, row_index`;
+  const keySql = sort.ignoresOffsets ? getValueSql(column) : getSortKeySql(column);
+  return `${totalsSql}${keySql} ${sort.isDescending ? 'DESC' : 'ASC'} NULLS LAST, row_index`;
 }
 
 /** Returns `{ sql, parameters }`, the FROM and WHERE clauses that select the rows of `view`. */

@@ -1,9 +1,16 @@
 import { createRowParser } from '../analysis/values';
 import { listRowsFrom, updateRows } from '../database/rowRepository';
 import { yieldToEventLoop } from '../utils/cancellation';
+import { forEachRange, mapInRanges } from '../utils/forEachRange';
 
 // Keeps the JavaScript work on one batch under the 50 ms that an interface can wait.
 const BATCH_CELL_COUNT = 10_000;
+// Parsing a formatted cell can take 15 µs, so work that parses cells yields within a batch.
+const PARSED_RANGE_CELL_COUNT = 1_000;
+
+const getParsingOptions = (columnCount) => ({
+  rangeLength: Math.ceil(PARSED_RANGE_CELL_COUNT / Math.max(1, columnCount)),
+});
 
 export function getBatchRowCount(columnCount) {
   return Math.max(1, Math.floor(BATCH_CELL_COUNT / Math.max(1, columnCount)));
@@ -23,14 +30,26 @@ export async function forEachRowBatch(executor, dataset, handleBatch, { signal, 
   }
 }
 
+/** `rows.map(mapRow)` for a `mapRow` that parses `columnCount` cells. It yields to the event loop. */
+export const mapRows = (rows, columnCount, mapRow) =>
+  mapInRanges(rows, mapRow, getParsingOptions(columnCount));
+
+/** Calls `handleRow({ index, cells })`, which may parse the cells, for each row in index order. */
+export function forEachRow(executor, dataset, handleRow, options) {
+  const handleBatch = (rows) =>
+    forEachRange(
+      rows.length,
+      (startIndex, endIndex) => rows.slice(startIndex, endIndex).forEach(handleRow),
+      getParsingOptions(dataset.columns.length),
+    );
+  return forEachRowBatch(executor, dataset, handleBatch, options);
+}
+
 /** Recomputes every row's parsed values from its cells, after `dataset.columns` changed. */
 export function reparseRows(executor, dataset, options) {
   const parseRow = createRowParser(dataset.columns);
-  const reparseBatch = (rows) =>
-    updateRows(
-      executor,
-      dataset.id,
-      rows.map(({ index, cells }) => [index, cells, parseRow(cells)]),
-    );
+  const reparseRow = ({ index, cells }) => [index, cells, parseRow(cells)];
+  const reparseBatch = async (rows) =>
+    updateRows(executor, dataset.id, await mapRows(rows, dataset.columns.length, reparseRow));
   return forEachRowBatch(executor, dataset, reparseBatch, options);
 }

@@ -15,3 +15,13 @@ export async function forEachRange(count, handleRange, options = {}) {
     await yieldIfDue(signal);
   }
 }
+
+/** `items.map(mapItem)`, yielding to the event loop as `forEachRange` does. */
+export async function mapInRanges(items, mapItem, options) {
+  const results = [];
+  function mapRange(startIndex, endIndex) {
+    for (let index = startIndex; index < endIndex; index += 1) results.push(mapItem(items[index], index));
+  }
+  await forEachRange(items.length, mapRange, options);
+  return results;
+}

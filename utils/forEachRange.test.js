@@ -1,4 +1,4 @@
-import { forEachRange } from './forEachRange';
+import { forEachRange, mapInRanges } from './forEachRange';
 
 test('the ranges cover every index once', async () => {
   const ranges = [];
@@ -16,4 +16,10 @@ test('an aborted signal stops the work after the current range', async () => {
 
   await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
   expect(handleRange).toHaveBeenCalledTimes(1);
+});
+
+test('mapping in ranges gives the result of `map`', async () => {
+  const results = await mapInRanges(['a', 'b', 'c'], (item, index) => item + index, { rangeLength: 2 });
+
+  expect(results).toEqual(['a0', 'b1', 'c2']);
 });

@@ -1,5 +1,7 @@
 import { AppError } from '../../utils/AppError';
+import { mapInRanges } from '../../utils/forEachRange';
 import { DAY_MS } from '../../utils/formatDate';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { liveChart } from '../charts/prices/live';
 import { describeDates } from '../charts/prices/priceFields';
 import { formatCell } from '../values';
@@ -21,42 +23,38 @@ export function createRequestedDateTest({ from, to }) {
 }
 
 /** Returns the `points` from day `from` to day `to`, oldest first, or throws if none has a price. */
-export function selectPoints(points, { from, to }) {
+export async function selectPoints(points, { from, to }) {
   const isRequested = createRequestedDateTest({ from, to });
-  const entries = points
-    .map((point) => ({ point, date: parseIsoDate(point.date) }))
-    .filter(({ date }) => date !== null && isRequested(date));
+  const allEntries = await mapInRanges(points, (point) => ({ point, date: parseIsoDate(point.date) }));
+  const entries = allEntries.filter(({ date }) => date !== null && isRequested(date));
   if (!entries.some(({ point }) => Number.isFinite(point.price)))
     throw new AppError('PRICE_REPLY_EMPTY', `no point from ${from} to ${to} has a price`);
   if (entries[0].date > entries[entries.length - 1].date) entries.reverse();
-  return entries.sort((first, second) => first.date - second.date).map(({ point }) => point);
+  await yieldIfDue();
+  // Hermes sorts an ordered array no faster than any other, and nearly every reply is ordered.
+  const isOrdered = entries.every(({ date }, index) => index === 0 || entries[index - 1].date <= date);
+  if (!isOrdered) entries.sort((first, second) => first.date - second.date);
+  return mapInRanges(entries, ({ point }) => point);
 }
 
 /** Returns `{ column, values }` for the date and for each kind of price that `points` have. */
-export function buildPointFields(points) {
-  const toPriceField = (key, name) => ({
-    column: { name, type: 'number', format: {} },
-    values: points.map((point) => point[key] ?? null),
-  });
-  const candleFields = Object.entries(CANDLE_NAMES)
-    .filter(([key]) => key in points[0])
-    .map(([key, name]) => [key, toPriceField(key, name)]);
-  return {
-    date: { column: DATE_COLUMN, values: points.map(({ date }) => parseIsoDate(date)) },
-    ...Object.fromEntries(candleFields),
-    price: toPriceField('price', candleFields.length > 0 ? 'Close' : 'Price'),
-  };
+export async function buildPointFields(points) {
+  const buildField = async (column, getValue) => ({ column, values: await mapInRanges(points, getValue) });
+  const buildPriceField = (key, name) =>
+    buildField({ name, type: 'number', format: {} }, (point) => point[key] ?? null);
+  const fields = { date: await buildField(DATE_COLUMN, ({ date }) => parseIsoDate(date)) };
+  const candleKeys = Object.keys(CANDLE_NAMES).filter((key) => key in points[0]);
+  for (const key of candleKeys) fields[key] = await buildPriceField(key, CANDLE_NAMES[key]);
+  fields.price = await buildPriceField('price', candleKeys.length > 0 ? 'Close' : 'Price');
+  return fields;
 }
 
 /** Returns the `{ columns, rows }` of a dataset that holds `points`. */
-export function buildPointTable(points) {
-  const fields = Object.values(buildPointFields(points));
-  return {
-    columns: fields.map(({ column }) => column),
-    rows: points.map((_, index) =>
-      fields.map(({ column, values }) => (values[index] === null ? '' : formatCell(values[index], column))),
-    ),
-  };
+export async function buildPointTable(points) {
+  const fields = Object.values(await buildPointFields(points));
+  const formatRow = (_, index) =>
+    fields.map(({ column, values }) => (values[index] === null ? '' : formatCell(values[index], column)));
+  return { columns: fields.map(({ column }) => column), rows: await mapInRanges(points, formatRow) };
 }
 
 /** Returns the live chart model for the result of `buildPointFields`. */

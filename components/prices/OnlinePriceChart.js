@@ -23,9 +23,12 @@ const OnlinePriceChart = ({ assetId, result: { points, cachedAt, failure }, isRe
   const [config, setConfig] = useState({});
   const [saved, setSaved] = useState({});
   const saveTask = useTask();
-  const fields = useMemo(() => buildPointFields(points), [points]);
+  const fieldsPromise = useMemo(() => buildPointFields(points), [points]);
   const query = useQuery(
-    useCallback(() => buildPointModel(assetId, fields, config), [assetId, fields, config]),
+    useCallback(
+      async () => buildPointModel(assetId, await fieldsPromise, config),
+      [assetId, fieldsPromise, config],
+    ),
   );
   const model = query.data;
   // A retry can bring other points, which are then unsaved.

@@ -6,8 +6,9 @@ import Sqlite from 'better-sqlite3';
  */
 export function openSqliteConnection(filePath = ':memory:') {
   const sqlite = new Sqlite(filePath);
-  // expo-sqlite is built to keep sorts and statement journals in memory.
+  // expo-sqlite is built to keep sorts and statement journals in memory, and with SQLite's default cache.
   sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma('cache_size = -2000');
 
   // Errors of the native module belong to another realm under Jest, where `rejects` would miss them.
   const toAsyncMethod =

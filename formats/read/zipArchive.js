@@ -13,9 +13,9 @@ const DIRECTORY_HEADER_BYTE_COUNT = 46;
 const LOCAL_HEADER_BYTE_COUNT = 30;
 const STORED_METHOD = 0;
 const ENCRYPTED_FLAG = 1;
-// Deflate expands at most 1,032 times, so one input slice gives at most 8 MB.
-const INPUT_SLICE_BYTE_COUNT = 8 * 1024;
-const OUTPUT_SLICE_BYTE_COUNT = 32 * 1024;
+// Deflate expands at most 1,032 times, so one input slice gives at most 4 MB.
+const INPUT_SLICE_BYTE_COUNT = 4 * 1024;
+const OUTPUT_SLICE_BYTE_COUNT = 16 * 1024;
 
 export const createDamageError = (message, cause) => new AppError('DAMAGED_FILE', message, {}, { cause });
 

@@ -5,6 +5,8 @@ import { writeTexts } from './writeTexts';
 
 // Without a JIT, higher levels cost far more time than they save space.
 const DEFLATE_OPTIONS = { level: 1 };
+// Until its first flush, fflate collects 96 KB and then compresses them in one long block.
+const FIRST_FLUSH_BYTE_COUNT = 1_024;
 const COMPRESSION_METHODS = { stored: 0, deflated: 8 };
 
 // Without a JIT this `crc32` is three times as fast as fflate's, but it cannot resume. XORing the
@@ -43,9 +45,12 @@ export function createZipWriter(writeBytes, signal) {
     const emitBytes = (bytes, isFinal) => entry.ondata(null, bytes, isFinal);
     const stream = isCompressed ? new Deflate(DEFLATE_OPTIONS, emitBytes) : { push: emitBytes };
     await writeContent((bytes) => {
+      const previousSize = entry.size;
       entry.size += bytes.length;
       entry.crc = updateCrc32(entry.crc, bytes);
       stream.push(bytes, false);
+      const isFirstFlushDue = previousSize < FIRST_FLUSH_BYTE_COUNT && entry.size >= FIRST_FLUSH_BYTE_COUNT;
+      if (isCompressed && isFirstFlushDue) stream.flush();
       throwIfFailed();
     });
     stream.push(new Uint8Array(0), true);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 
 import { collectBytes } from '../../tests/support/exportedFiles';
@@ -20,6 +21,17 @@ async function zipChunks(chunks, isCompressed) {
   });
   return Buffer.from(bytes);
 }
+
+test('compression keeps up with the chunks instead of collecting them', async () => {
+  const byteCounts = [];
+  const zip = createZipWriter((bytes) => byteCounts.push(bytes.length));
+
+  await zip.addEntry('entry', (writeEntryBytes) => {
+    for (let count = 0; count < 10; count += 1) writeEntryBytes(randomBytes(10_000));
+  });
+
+  expect(Math.max(...byteCounts)).toBeLessThan(20_000);
+});
 
 test('an entry has the content and the checksum of its chunks, however they are cut', async () => {
   await fc.assert(

@@ -3,6 +3,7 @@ import { insertBatch } from '../../database/backupRepository';
 import { listColumns } from '../../database/columnRepository';
 import { updateRows } from '../../database/rowRepository';
 import { forEachFileBatch } from '../../formats/backup/readBackup';
+import { mapRows } from '../rowBatches';
 
 // No process is working on a job that was unfinished when the file was saved.
 const failUnfinishedJob = (job) => (job.state === 'done' ? job : { ...job, state: 'failed' });
@@ -15,8 +16,8 @@ export async function restoreBackup(transaction, reader, transformBatch, options
     if (parser?.datasetId !== datasetId) {
       parser = { datasetId, parseRow: createRowParser(await listColumns(transaction, datasetId)) };
     }
-    const rows = records.map(({ row_index: rowIndex, cells }) => [rowIndex, cells, parser.parseRow(cells)]);
-    await updateRows(transaction, datasetId, rows);
+    const toRow = ({ row_index: rowIndex, cells }) => [rowIndex, cells, parser.parseRow(cells)];
+    await updateRows(transaction, datasetId, await mapRows(records, records[0].cells.length, toRow));
   }
 
   async function restoreBatch(fileBatch) {

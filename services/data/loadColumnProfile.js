@@ -5,6 +5,7 @@ import { createValueParser, formatCell } from '../../analysis/values';
 import { countColumnCells, listFrequentValues, listSortedValues } from '../../database/profileRepository';
 import { throwIfAborted } from '../../utils/cancellation';
 import { DAY_MS } from '../../utils/formatDate';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { getExcludedRowIndex } from '../createViewService';
 
 const FREQUENT_VALUE_COUNT = 10;
@@ -64,12 +65,14 @@ export async function loadColumnProfile(database, dataset, column, { signal } = 
   }
 
   const values = await listSortedValues(database, dataset, view, column);
+  await yieldIfDue(signal);
   const { distinctCount, ...orderStatistics } = summarizeSortedValues(values);
   const summary = {
     ...profile,
     distinctCount,
     statistics: { ...orderStatistics, sum, mean: sum / values.length },
   };
+  await yieldIfDue(signal);
   const isWholeDays = holdsWholeDays(column, values);
   if (distinctCount > FREQUENT_VALUE_COUNT) {
     return { ...summary, isHistogram: true, bars: listHistogramBars(column, values, isWholeDays) };

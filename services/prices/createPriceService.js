@@ -119,9 +119,9 @@ export function createPriceService({ adapters, database, changes, services }) {
     listPriceDatasets,
     loadLiveDraft,
     hasPriceAddress: async () => Boolean(await getPriceAddress()),
-    savePointsAsDataset: (assetId, points, options) =>
+    savePointsAsDataset: async (assetId, points, options) =>
       services.datasets.createDataset(
-        { name: assetId, sourceType: 'online', ...buildPointTable(points) },
+        { name: assetId, sourceType: 'online', ...(await buildPointTable(points)) },
         options,
       ),
   };

@@ -3,6 +3,7 @@ import { createRequestedDateTest } from '../../analysis/prices/pricePoints';
 import { createValueParser } from '../../analysis/values';
 import { AppError } from '../../utils/AppError';
 import { isCancellation } from '../../utils/cancellation';
+import { mapInRanges } from '../../utils/forEachRange';
 import { formatIsoDate } from '../../utils/formatDate';
 import { readTable } from '../import/readTable';
 
@@ -26,20 +27,23 @@ async function readCsv(bytes, signal) {
 
 function parseColumn(rows, column) {
   const parseValue = createValueParser(column);
-  return rows.map((cells) => parseValue(cells[column.index]));
+  return mapInRanges(rows, (cells) => parseValue(cells[column.index]));
 }
 
 // Nobody can be asked whether 02/03 is in February or March, but the requested days often tell.
-function parseDates({ rows, questions }, column, request) {
+async function parseDates({ rows, questions }, column, request) {
   const question = questions.find(
     ({ key, columnNames }) => key === 'dateOrder' && columnNames.includes(column.name),
   );
   if (!question) return parseColumn(rows, column);
   const isRequested = createRequestedDateTest(request);
-  const readings = question.choices
-    .map((dateOrder) => parseColumn(rows, { ...column, format: { ...column.format, dateOrder } }))
-    .filter((dates) => dates.every((date) => date === null || isRequested(date)));
-  if (new Set(readings.map(String)).size !== 1) throw createReplyError('ambiguousDates');
+  const readings = [];
+  for (const dateOrder of question.choices) {
+    const dates = await parseColumn(rows, { ...column, format: { ...column.format, dateOrder } });
+    if (dates.every((date) => date === null || isRequested(date))) readings.push(dates);
+  }
+  const equalsFirstReading = (dates) => dates.every((date, index) => date === readings[0][index]);
+  if (readings.length === 0 || !readings.every(equalsFirstReading)) throw createReplyError('ambiguousDates');
   return readings[0];
 }
 
@@ -56,11 +60,17 @@ export async function readPriceReply(bytes, request, signal) {
   if (asset && new Set(rows.map((cells) => cells[asset.index])).size > 1)
     throw createReplyError('severalAssets');
 
-  const priceEntries = Object.entries(priceColumns).map(([key, column]) => [key, parseColumn(rows, column)]);
-  return parseDates(table, date, request).flatMap((epochMs, index) => {
-    if (epochMs === null) return [];
-    const point = { date: formatIsoDate(epochMs) };
-    for (const [key, values] of priceEntries) point[key] = values[index];
+  const dates = await parseDates(table, date, request);
+  const priceParsers = Object.entries(priceColumns).map(([key, column]) => ({
+    key,
+    columnIndex: column.index,
+    parseValue: createValueParser(column),
+  }));
+  function toPoint(cells, rowIndex) {
+    if (dates[rowIndex] === null) return null;
+    const point = { date: formatIsoDate(dates[rowIndex]) };
+    for (const { key, columnIndex, parseValue } of priceParsers) point[key] = parseValue(cells[columnIndex]);
     return point;
-  });
+  }
+  return (await mapInRanges(rows, toPoint, { signal })).filter(Boolean);
 }

@@ -7,7 +7,7 @@ import { AppError } from '../../utils/AppError';
 import { MAX_ROW_COUNT } from '../../utils/limits';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { openTotalsRow } from '../data/openTotalsRow';
-import { forEachRowBatch } from '../rowBatches';
+import { forEachRowBatch, mapRows } from '../rowBatches';
 
 /**
  * Returns `{ addedRowCount, rowCount, refusal }` for applying `update` with `settings`, which are
@@ -36,17 +36,24 @@ export async function buildUpdatedDataset(database, id, update, settings, option
   const { sourceType, sheetName, hasEdits } = isAppending ? dataset : fileDataset;
   const parseRow = createRowParser(match.columns);
   const convertCells = createRowConverter(match);
+  const columnCount = match.columns.length;
   const padding = match.newColumns.map(() => '');
   const totalsRow = isAppending ? await openTotalsRow(database, dataset) : null;
   let { totalsRowIndex } = isAppending ? dataset : fileDataset;
   let nextRowIndex = isAppending ? dataset.nextRowIndex : 0;
 
-  const toKeptRow = ({ index, cells }) => [index, [...cells, ...padding], parseRow([...cells, ...padding])];
-  const copyStoredRows = (rows) =>
-    updateRows(database, id, rows.filter(({ index }) => index !== totalsRow?.index).map(toKeptRow));
+  function toKeptRow({ index, cells }) {
+    const paddedCells = cells.concat(padding);
+    return [index, paddedCells, parseRow(paddedCells)];
+  }
+
+  async function copyStoredRows(rows) {
+    const keptRows = rows.filter(({ index }) => index !== totalsRow?.index);
+    await updateRows(database, id, await mapRows(keptRows, columnCount, toKeptRow));
+  }
 
   async function addRows(rows) {
-    const pairs = rows.map((cells) => [cells, parseRow(cells)]);
+    const pairs = await mapRows(rows, columnCount, (cells) => [cells, parseRow(cells)]);
     await saveRows(database, id, nextRowIndex, pairs);
     nextRowIndex += rows.length;
   }
@@ -56,7 +63,8 @@ export async function buildUpdatedDataset(database, id, update, settings, option
     isAppending &&
     (index === fileDataset.totalsRowIndex || (settings.skipsKnownRows && knownRowIndexes.has(index)));
   async function copyFileRows(rows) {
-    const addedRows = rows.filter((row) => !isSkipped(row)).map((row) => convertCells(row.cells));
+    const newRows = rows.filter((row) => !isSkipped(row));
+    const addedRows = await mapRows(newRows, columnCount, (row) => convertCells(row.cells));
     if (totalsRow) addedRows.forEach(totalsRow.addRow);
     await addRows(addedRows);
   }

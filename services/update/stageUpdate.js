@@ -1,17 +1,16 @@
 import {
   createColumnOverrides,
   createRowConverter,
-  createRowKeyReader,
+  createRowDescriber,
   matchColumns,
 } from '../../analysis/columnMatching';
-import { createValueParser, isEmptyCell } from '../../analysis/values';
 import { deleteDataset } from '../../database/datasetRepository';
 import { AppError } from '../../utils/AppError';
 import { MAX_COLUMN_COUNT } from '../../utils/limits';
 import { scaleProgress } from '../../utils/scaleProgress';
 import { getExcludedRowIndex } from '../createViewService';
 import { readRowCells } from '../data/readRecords';
-import { forEachRowBatch } from '../rowBatches';
+import { forEachRow } from '../rowBatches';
 import { readHiddenDataset } from './readHiddenDataset';
 
 // The dataset's own sheet and header choice are the defaults for reading the newer file.
@@ -38,37 +37,28 @@ async function findTotalsRowIndex(database, dataset, fileDataset, match) {
 // Each stored row accounts for one row of the file, so a row that really occurs twice is kept twice.
 async function compareRows(database, dataset, fileDataset, match, options) {
   const sharedColumns = dataset.columns.filter(({ index }) => match.sources[index]);
-  const getRowKey = createRowKeyReader(sharedColumns);
+  const describeRow = createRowDescriber(sharedColumns);
   const countsByKey = new Map();
-  function countStoredRows(rows) {
-    for (const { cells } of rows) {
-      const key = getRowKey(cells);
-      countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
-    }
+  function countStoredRow({ cells }) {
+    const { key } = describeRow(cells);
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
   }
-  await forEachRowBatch(database, dataset, countStoredRows, scaleProgress(options, 0, 0.5));
+  await forEachRow(database, dataset, countStoredRow, scaleProgress(options, 0, 0.5));
 
   const convertCells = createRowConverter(match);
-  const typedColumns = sharedColumns
-    .filter(({ type }) => type !== 'text')
-    .map((column) => ({ column, parseValue: createValueParser(column) }));
   const knownRowIndexes = new Set();
   let mismatchCount = 0;
-  function checkFileRows(rows) {
-    for (const row of rows.filter(({ index }) => index !== fileDataset.totalsRowIndex)) {
-      const cells = convertCells(row.cells);
-      const key = getRowKey(cells);
-      if (countsByKey.get(key) > 0) {
-        countsByKey.set(key, countsByKey.get(key) - 1);
-        knownRowIndexes.add(row.index);
-      }
-      mismatchCount += typedColumns.filter(
-        ({ column, parseValue }) =>
-          parseValue(cells[column.index]) === null && !isEmptyCell(cells[column.index], column),
-      ).length;
+  function checkFileRow({ index, cells }) {
+    if (index === fileDataset.totalsRowIndex) return;
+    const description = describeRow(convertCells(cells));
+    const storedCount = countsByKey.get(description.key);
+    if (storedCount > 0) {
+      countsByKey.set(description.key, storedCount - 1);
+      knownRowIndexes.add(index);
     }
+    mismatchCount += description.mismatchCount;
   }
-  await forEachRowBatch(database, fileDataset, checkFileRows, scaleProgress(options, 0.5, 1));
+  await forEachRow(database, fileDataset, checkFileRow, scaleProgress(options, 0.5, 1));
   return { knownRowIndexes, mismatchCount };
 }
 

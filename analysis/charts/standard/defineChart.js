@@ -5,10 +5,13 @@ export const OPTIONAL_VALUE_ROLE = { ...VALUE_ROLE, isOptional: true, noneLabel:
 export const X_ROLE = { key: 'xColumnId', label: 'X axis', accepts: ALL_TYPES };
 export const DATE_ROLE = { key: 'xColumnId', label: 'Date', accepts: ['date'] };
 
-/** A `getSort` that orders the rows by the x column unless it holds text, which keeps the file's order. */
+/**
+ * A `getSort` that orders the rows by the x column unless it holds text, which keeps the file's order.
+ * An axis shows dates as they are written, whatever their UTC offsets.
+ */
 export function getXSort({ config, columns }) {
   const { type } = columns.find(({ id }) => id === config.xColumnId);
-  return type === 'text' ? undefined : { columnId: config.xColumnId };
+  return type === 'text' ? undefined : { columnId: config.xColumnId, ignoresOffsets: true };
 }
 
 /** Adds to `definition` what the standard types share: a message for no rows, and no suggestion of a lone value. */

@@ -97,20 +97,12 @@ export function orderGroups({ dimension, keys }, values) {
  * Takes the field `x` and `arrays` of the same rows, sorted by `x` in SQL. Returns
  * `{ xValues, arrays, skippedCount }` without the rows that have no x.
  */
-export function dropRowsWithoutX({ column, values }, arrays) {
+export function dropRowsWithoutX({ values }, arrays) {
   const firstNullIndex = values[values.length - 1] === null ? values.indexOf(null) : values.length;
-  let trimmedArrays = [values, ...arrays];
-  if (firstNullIndex < values.length)
-    trimmedArrays = trimmedArrays.map((array) => array?.slice(0, firstNullIndex));
-  const [xValues] = trimmedArrays;
-  // SQL orders dates with UTC offsets by instant, while an axis shows them as written.
-  if (column.format.hasOffsets && xValues.some((x, index) => x < xValues[index - 1])) {
-    const order = sortIndexesDescending(xValues.map((x) => -x));
-    trimmedArrays = trimmedArrays.map((array) => array && order.map((index) => array[index]));
-  }
+  const trimArray = (array) => (firstNullIndex < values.length ? array?.slice(0, firstNullIndex) : array);
   return {
-    xValues: trimmedArrays[0],
-    arrays: trimmedArrays.slice(1),
+    xValues: trimArray(values),
+    arrays: arrays.map(trimArray),
     skippedCount: values.length - firstNullIndex,
   };
 }
