@@ -8,7 +8,7 @@ export function buildCsv(header, rowCount, createCells) {
 
 /**
  * Imports `csv` and returns the `model` of a chart of `type`, whose `config` names its columns
- * instead of giving their ids. `listTableRows()` reads its table, and `countRows(condition)` searches.
+ * instead of giving their ids. `listTableRows()` reads its table, and `countRows(...conditions)` searches.
  */
 export async function loadChart(csv, type, config, filter) {
   const context = await openTestServices();
@@ -31,8 +31,8 @@ export async function loadChart(csv, type, config, filter) {
     return Array.from({ length: rowCount }, (_, index) => getRow(index));
   }
 
-  async function countRows(condition) {
-    return (await views.loadRowIndexes(dataset, { filter: { text: '', conditions: [condition] } })).length;
+  async function countRows(...conditions) {
+    return (await views.loadRowIndexes(dataset, { filter: { text: '', conditions } })).length;
   }
 
   return { model, listTableRows, countRows };

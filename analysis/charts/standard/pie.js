@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 
 import { formatCount } from '../../../utils/formatNumber';
 import { ALL_TYPES } from '../chartConfig';
@@ -14,7 +14,7 @@ import {
 import { buildBarTable } from './barModel';
 import { findCategoryColumn, findGroupColumn, findNameColumn, listColumnIds } from './columnChoices';
 import { defineChart, OPTIONAL_VALUE_ROLE } from './defineChart';
-import { formatKey } from './dimension';
+import { buildKeyCondition, buildRangeCondition, formatKey } from './dimension';
 import { describeExcessGroups, groupRows, sortIndexesDescending } from './grouping';
 import { forEachSlice } from './slices';
 import {
@@ -94,7 +94,13 @@ async function buildChartModel({ config, fields }) {
     values,
     total,
     valueFormat,
+    valueConditions: negativeCount > 0 ? [buildRangeCondition(y.column, 0, max(statistics.maxes))] : [],
   };
+}
+
+/** Returns the search conditions for the rows that make up slice `index`, which omit negative values. */
+export function listSliceConditions({ dimension, keys, valueConditions }, index) {
+  return [buildKeyCondition(dimension, keys[index]), ...valueConditions];
 }
 
 function buildTable({ name, dimension, keys, values, total, valueFormat }) {

@@ -1,5 +1,5 @@
 import { buildCsv, loadChart } from '../../../tests/support/chartModels';
-import { formatShare } from './pie';
+import { formatShare, listSliceConditions } from './pie';
 
 const loadPie = (csv) => loadChart(csv, 'pie', { groupColumnId: 'x', yColumnIds: ['y'] });
 
@@ -20,6 +20,12 @@ test('negative rows are excluded before categories are summed', async () => {
     values: [10],
     notices: ['2 rows with a negative value are left out.'],
   });
+});
+
+test('the rows of a slice leave out the negative rows that the slice does', async () => {
+  const { model, countRows } = await loadPie('x,y\nA,10\nA,0\nA,-4\nB,3');
+
+  expect(await countRows(...listSliceConditions(model, 0))).toBe(2);
 });
 
 test.each([

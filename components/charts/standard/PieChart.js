@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { buildKeyCondition, formatKey } from '../../../analysis/charts/standard/dimension';
-import { formatShare } from '../../../analysis/charts/standard/pie';
+import { formatKey } from '../../../analysis/charts/standard/dimension';
+import { formatShare, listSliceConditions } from '../../../analysis/charts/standard/pie';
 import { formatValue } from '../../../analysis/charts/valueFormat';
 import { useSelection } from '../../../hooks/useSelection';
 import { useTheme } from '../../../theme';
@@ -43,8 +43,7 @@ const PieChart = ({ model, mode, width, height, pageIndex, onShowRows }) => {
     const readout = selection === index && {
       title: name,
       value,
-      onShowRows:
-        onShowRows && (() => onShowRows({ conditions: [buildKeyCondition(dimension, keys[index])] })),
+      onShowRows: onShowRows && (() => onShowRows({ conditions: listSliceConditions(model, index) })),
     };
     return (
       <MarkRow
