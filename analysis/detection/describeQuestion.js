@@ -1,5 +1,6 @@
 import { formatDate } from '../../utils/formatDate';
 import { formatNumber } from '../../utils/formatNumber';
+import { formatNameList } from '../../utils/names';
 import { parseDate } from '../values/dates';
 import { parseNumber } from '../values/numbers';
 
@@ -10,14 +11,6 @@ const REASON_TEXTS = {
   columns: ' The other columns suggest the answer.',
   delimiter: ' Files with semicolons usually have decimal commas.',
 };
-
-function listNames(names) {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
-  if (names.length > listedNames.length) listedNames.push(`${names.length - listedNames.length} more`);
-  return listedNames.length > 1
-    ? `${listedNames.slice(0, -1).join(', ')} and ${listedNames.at(-1)}`
-    : listedNames[0];
-}
 
 /** Writes what a cell is read as. A number has no grouping, which could be misread in its turn. */
 export function formatReading(value, type) {
@@ -37,7 +30,7 @@ function describeChoice(key, example, value) {
 
 /** Returns `{ title, message, choices: [{ value, label, reading }] }` for a question of `resolveColumns`. */
 export function describeQuestion({ key, choices, example, reason, columnNames }) {
-  const names = listNames(columnNames);
+  const names = formatNameList(columnNames, MAX_LISTED_NAME_COUNT);
   return {
     title: `How should ${example.trim()} be read?`,
     message:

@@ -1,5 +1,6 @@
 import { listReorderedDateColumns } from '../../analysis/columnMatching';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
+import { formatNameList } from '../../utils/names';
 import Banner from '../Banner';
 import CardGrid from '../CardGrid';
 import ImportQuestion from '../import/ImportQuestion';
@@ -19,11 +20,7 @@ const MODES = [
   { mode: 'replace', icon: 'sync-outline', label: 'Replace', description: 'Keep only the file’s rows' },
 ];
 
-function listNames(names) {
-  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
-  return listedNames.join(', ') + (omittedCount > 0 ? ` and ${formatInteger(omittedCount)} more` : '');
-}
+const listNames = (names) => formatNameList(names, MAX_LISTED_NAME_COUNT);
 
 function listNotices({ fileDataset, match, affectedChartNames, mismatchCount, notices }, mode) {
   const isAppending = mode === 'append';
