@@ -6,6 +6,7 @@ import { createStoredValueParser, isNumericType } from '../../analysis/values';
 import { describeNumberCell, formatWorkbookCell, isFilledCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../../utils/limits';
+import { mapRows } from '../rowBatches';
 
 // The distinct cells whose parse is kept, over all columns. Each takes a few hundred bytes.
 const MAX_CACHED_CELL_COUNT = 100_000;
@@ -101,7 +102,7 @@ export function createTableProfiler(plan, assumedLayout = { firstColumnIndex: 0,
    * Profiles the data rows among `rows` and returns `{ dataRows, parsedRows }`. `parsedRows` holds
    * their values, which are valid only if the resolved layout agrees with `assumedLayout`.
    */
-  function addRows(rows) {
+  async function addRows(rows) {
     const dataRows = rows.filter(isDataRow);
     rowCount += dataRows.length;
     checkRowCount(rowCount);
@@ -109,7 +110,7 @@ export function createTableProfiler(plan, assumedLayout = { firstColumnIndex: 0,
       repeatedHeaderCount += rows.filter((row) => row.index > startRowIndex && !isDataRow(row)).length;
     }
     dataRows.forEach(includeFilledColumns);
-    return { dataRows, parsedRows: dataRows.map(scanRow) };
+    return { dataRows, parsedRows: await mapRows(dataRows, endColumnIndex - firstColumnIndex, scanRow) };
   }
 
   function resolveLayout({ decimalSeparator, dateOrder, regionCode }) {

@@ -6,7 +6,7 @@ import { getBatchRowCount } from '../rowBatches';
  * each batch suits one SQL statement over `columnCount` columns, and yields to the event loop as it goes.
  */
 export async function forEachBatch(source, sheet, { columnCount, signal }, handleBatch) {
-  // Each cell is both profiled and parsed, so a batch is half the usual size.
+  // A workbook's cells are formatted before they are stored, so a batch is half the usual size.
   const batchRowCount = getBatchRowCount(2 * columnCount);
   let rows = [];
   let hasInvalidBytes = false;

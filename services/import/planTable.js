@@ -2,6 +2,7 @@ import { findHeaderRow } from '../../analysis/detection/findHeaderRow';
 import { formatWorkbookCell } from '../../formats/read/workbookCells';
 import { AppError } from '../../utils/AppError';
 import { yieldIfDue } from '../../utils/yieldIfDue';
+import { mapRows } from '../rowBatches';
 import { createTableProfiler } from './createTableProfiler';
 
 // The sample ends once it has both, which keeps the preview of any file quick.
@@ -44,6 +45,11 @@ export const formatRow = ({ index, cells }) => ({
   cells: cells.map((cell) => formatWorkbookCell(cell)),
 });
 
+async function detectHeaderPosition(rows) {
+  const textRows = await mapRows(rows, rows.at(-1).cells.length, formatRow);
+  return findHeaderRow(textRows);
+}
+
 /**
  * Reads the start of the chosen sheet and returns the provisional plan of its import:
  * `{ source, sheet, options, sample, titleRows, headerRow, startRowIndex, layout }`.
@@ -60,7 +66,7 @@ export async function planTable(source, chosenOptions, signal) {
     );
   }
   const chosenPosition = sample.rows.findIndex(({ index }) => index >= options.startRowIndex);
-  const position = chosenPosition === -1 ? findHeaderRow(sample.rows.map(formatRow)) : chosenPosition;
+  const position = chosenPosition === -1 ? await detectHeaderPosition(sample.rows) : chosenPosition;
   const plan = {
     source,
     sheet,
@@ -72,7 +78,7 @@ export async function planTable(source, chosenOptions, signal) {
   };
   await yieldIfDue(signal);
   const profiler = createTableProfiler(plan);
-  const { dataRows } = profiler.addRows(sample.rows);
+  const { dataRows } = await profiler.addRows(sample.rows);
   await yieldIfDue(signal);
   return { ...plan, dataRows, layout: profiler.resolveLayout(options) };
 }

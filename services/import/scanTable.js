@@ -59,7 +59,7 @@ async function readRows(plan, layout, storeRows, { signal, onProgress }) {
     plan.sheet,
     { columnCount: layout.columns.length, signal },
     async (batch) => {
-      const { dataRows, parsedRows } = profiler.addRows(batch.rows);
+      const { dataRows, parsedRows } = await profiler.addRows(batch.rows);
       if (dataRows.length > 0) await storeRows(rowCount, convertRows(dataRows, parsedRows));
       rowCount += dataRows.length;
       hasInvalidBytes = batch.hasInvalidBytes;

@@ -5,7 +5,8 @@ import { describeKeyColumn } from './dimension';
 function mergeAscending(firstValues, secondValues) {
   const merged = [];
   let secondIndex = 0;
-  for (const value of firstValues) {
+  for (let firstIndex = 0; firstIndex < firstValues.length; firstIndex += 1) {
+    const value = firstValues[firstIndex];
     while (secondValues[secondIndex] < value) merged.push(secondValues[secondIndex++]);
     if (secondValues[secondIndex] === value) secondIndex += 1;
     merged.push(value);
