@@ -4,15 +4,12 @@ import Banner from '../components/Banner';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import ErrorBanner from '../components/ErrorBanner';
-import Icon from '../components/Icon';
-import ListRow from '../components/ListRow';
 import ProgressPanel from '../components/ProgressPanel';
 import QueryView from '../components/QueryView';
-import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
-import SelectField from '../components/SelectField';
 import UpdatePreview from '../components/update/UpdatePreview';
+import UpdateSource from '../components/update/UpdateSource';
 import { useServices, useSnackbar } from '../hooks/contexts';
 import { useDataset } from '../hooks/useDataset';
 import { useStagedUpdate } from '../hooks/useStagedUpdate';
@@ -102,27 +99,7 @@ const UpdateDatasetScreen = ({ navigation, route }) => {
 
   const renderUpdate = () => (
     <ScrollContent contentStyle={runningTask && { opacity: 0.5, pointerEvents: 'none' }}>
-      <RowGroup>
-        <ListRow
-          icon="document-outline"
-          label={file.name}
-          description="Choose another file"
-          trailing={<Icon name="chevron-forward" />}
-          onPress={pickFile}
-        />
-      </RowGroup>
-      {update.sheets.length > 1 && (
-        <SelectField
-          label="Sheet"
-          options={update.sheets.map(({ name, isEmpty }) => ({
-            value: name,
-            label: name,
-            disabled: isEmpty,
-          }))}
-          value={update.sheetName}
-          onChange={(sheetName) => changeChoices({ sheetName })}
-        />
-      )}
+      <UpdateSource file={file} update={update} onPickFile={pickFile} onChangeChoices={changeChoices} />
       <ErrorBanner error={stagingTask.error ?? update.error} />
       {summary && (
         <UpdatePreview

@@ -12,10 +12,6 @@ export function createImportStore(files) {
     resetOptions: () => set(({ options }) => ({ options: { sheetName: options.sheetName } })),
     selectSheet: (sheetName) => set({ options: { sheetName } }),
 
-    // Another delimiter gives other columns.
-    selectDelimiter: (delimiter) =>
-      set(({ options }) => ({ options: { ...options, delimiter, columnOverrides: {} } })),
-
     overrideColumn: (sheetColumnIndex, fields) =>
       set(({ options }) => {
         const override = { ...options.columnOverrides?.[sheetColumnIndex], ...fields };

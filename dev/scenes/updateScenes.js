@@ -20,6 +20,9 @@ export async function captureUpdate(app, capture) {
   await app.pickFiles('Till export.csv', { name: 'Towns.csv', content: 'Town,People\nUlm,129000' });
   await app.waitForText('No column in this table');
   await capture('update-no-match');
+  await app.press('Import options');
+  await capture('update-options');
+  await app.press('Close');
   await app.pickFiles('Towns.csv', SALES_FILE);
   await app.waitForText('Every column matches');
   await app.press('Replace all rows');

@@ -79,8 +79,8 @@ async function listAffectedChartNames(charts, datasetId, missingColumns) {
 
 /**
  * Imports `file` as a hidden dataset and compares it with the dataset `datasetId`. `choices` are
- * import options. Returns `{ sheets, sheetName, error }` if the sheet cannot be used, and otherwise
- * the update: `{ sheets, sheetName, dataset, fileDataset, match, knownRowIndexes, mismatchCount,
+ * import options. Returns `{ preview, options, error }` if the sheet cannot be used, and otherwise
+ * the update: `{ preview, options, dataset, fileDataset, match, knownRowIndexes, mismatchCount,
  * affectedChartNames, questions, notices }`.
  */
 export async function stageUpdate({ database, services }, datasetId, file, choices = {}, taskOptions = {}) {
@@ -92,7 +92,7 @@ export async function stageUpdate({ database, services }, datasetId, file, choic
     choices,
     taskOptions.signal,
   );
-  const overview = { sheets: preview.sheets, sheetName: preview.sheetName };
+  const overview = { preview, options };
   if (preview.error) return { ...overview, error: preview.error };
   const columnOverrides = createColumnOverrides(dataset.columns, preview);
   if (Object.keys(columnOverrides).length === 0) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openDataset, press, queuePickedFile } from '../support/app';
+import { launchApp, openDataset, press, queuePickedFile, selectOption } from '../support/app';
 
 async function chooseNewerFile(content, prepare, storedContent = 'item,total\ntea,3\njam,5\n') {
   const { adapters } = await launchApp({ files: { 'sales.csv': storedContent }, prepare });
@@ -66,4 +66,14 @@ test('a broken file names its line', async () => {
   await chooseNewerFile('item,total\n"ham,7\n');
 
   expect(await screen.findByText(/line 2/i)).toBeOnTheScreen();
+});
+
+test('choosing the header row matches the columns of a file that had no match', async () => {
+  await chooseNewerFile('shop,north\nitem,total\nham,7\n');
+  await screen.findByText(/^No column in this table/);
+
+  await press(/Import options/);
+  await selectOption('Header row', /Row 2/);
+
+  expect(await screen.findByRole('button', { name: 'Add 1 row' })).toBeOnTheScreen();
 });
