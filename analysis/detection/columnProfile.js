@@ -18,6 +18,9 @@ export function createColumnProfile({ coordinateType = null, isTypeFixed = false
     maxTextCount: isTypeFixed ? Infinity : MAX_TEXT_COUNT,
     filledCount: 0,
     textCount: 0,
+    // The latest text cell, and `filledCount` as of that cell.
+    lastText: null,
+    lastTextOrdinal: 0,
     coordinateCount: 0,
     // The numbers that fit each decimal separator, and one whose value depends on the choice.
     pointCount: 0,
@@ -96,6 +99,8 @@ export function addReading(profile, reading) {
     else addFixedDate(profile, reading);
   } else if (!isCoordinate) {
     profile.textCount += 1;
+    profile.lastText = reading.text;
+    profile.lastTextOrdinal = profile.filledCount;
   }
 }
 

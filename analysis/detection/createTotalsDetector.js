@@ -8,7 +8,7 @@ const LATIN_LABEL_PATTERN =
 const OTHER_LABEL_PATTERN =
   /итог|всего|сумм|разом|всього|усього|общо|укупно|σ[υύ]νολο|[合总總小][计計]|[总總]和|^計$|합계|총계|مجموع|جمالي|جمع|סה["״]כ|סך|कुल|योग|মোট|รวม/i;
 
-const isTotalLabel = (cell) => LATIN_LABEL_PATTERN.test(cell) || OTHER_LABEL_PATTERN.test(cell);
+export const isTotalLabel = (cell) => LATIN_LABEL_PATTERN.test(cell) || OTHER_LABEL_PATTERN.test(cell);
 
 /** Whether the written `total` is `sum`, apart from rounding. */
 export const equalsSum = (total, sum) =>

@@ -9,7 +9,6 @@ const DIGIT_PATTERN = /[\d０-９-]/;
 const createReading = (kind, text, parts, values) => ({ kind, text, parts, values, isCoordinate: false });
 
 const EMPTY_READING = createReading('empty');
-const TEXT_READING = createReading('text');
 
 function readNumber(text) {
   const parts = splitNumber(text);
@@ -43,8 +42,8 @@ export function readCell(cell, { coordinateType, expectsDate }) {
   const text = cell.trim();
   const lowerCaseText = text.toLowerCase();
   if (EMPTY_MARKERS.has(lowerCaseText)) return EMPTY_READING;
-  if (startsWithTextWord(lowerCaseText)) return TEXT_READING;
-  const reading = readValue(text, expectsDate) ?? TEXT_READING;
+  if (startsWithTextWord(lowerCaseText)) return createReading('text', text);
+  const reading = readValue(text, expectsDate) ?? createReading('text', text);
   const isCoordinate = coordinateType !== null && parseCoordinate(text, coordinateType) !== null;
   return isCoordinate ? { ...reading, isCoordinate } : reading;
 }

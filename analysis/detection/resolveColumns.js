@@ -1,5 +1,6 @@
 import { createColumnProfile, DATE_ORDERS, isTextCertain, MIN_MATCH_RATIO } from './columnProfile';
 import { createCellScanner } from './createCellScanner';
+import { isTotalLabel } from './createTotalsDetector';
 
 const MONTH_FIRST_REGIONS = new Set(['US', 'PH', 'FM', 'MH', 'PW', 'PR', 'GU', 'AS', 'VI', 'MP']);
 
@@ -9,8 +10,12 @@ function getDateCount({ fixedDateCount, datesByOrder }) {
   return fixedDateCount + Math.max(...DATE_ORDERS.map((order) => datesByOrder[order].count));
 }
 
+const endsWithTotalLabel = ({ lastText, lastTextOrdinal, filledCount }) =>
+  lastText !== null && lastTextOrdinal === filledCount && isTotalLabel(lastText);
+
 function detectType(profile) {
-  const isMatch = (count) => count > 0 && count / profile.filledCount >= MIN_MATCH_RATIO;
+  const isMatch = (count, cellCount = profile.filledCount) =>
+    count > 0 && count / cellCount >= MIN_MATCH_RATIO;
   if (isTextCertain(profile)) return 'text';
   if (profile.coordinateType && isMatch(profile.coordinateCount)) return profile.coordinateType;
   if (isMatch(getNumberCount(profile))) {
@@ -18,7 +23,9 @@ function detectType(profile) {
     return profile.hasCode && isIntegerColumn ? 'text' : 'number';
   }
   const dateCount = getDateCount(profile);
-  return isMatch(dateCount) && profile.fiscalYearCount < dateCount ? 'date' : 'text';
+  // A week of dates above "Total" would miss the ratio.
+  const cellCount = profile.filledCount - (endsWithTotalLabel(profile) ? 1 : 0);
+  return isMatch(dateCount, cellCount) && profile.fiscalYearCount < dateCount ? 'date' : 'text';
 }
 
 /** Returns the decimal separator that more of the column's cells fit, or undefined. */
