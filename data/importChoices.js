@@ -43,3 +43,8 @@ export const ENCODING_OPTIONS = [
   ['big5', 'Traditional Chinese (Big5)'],
   ['euc-kr', 'Korean (EUC-KR)'],
 ].map(([value, label]) => ({ value, label }));
+
+export function toSheetOption({ name, visibility, isEmpty }) {
+  const marks = [visibility !== 'visible' && 'Hidden', isEmpty && 'Empty'].filter(Boolean);
+  return { value: name, label: name, description: marks.join(' · '), disabled: isEmpty };
+}

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { toSheetOption } from '../../data/importChoices';
 import { formatCount } from '../../utils/formatNumber';
 import { getUserMessage } from '../../utils/messages';
 import Banner from '../Banner';
@@ -13,11 +14,6 @@ import ImportColumnSheet from './ImportColumnSheet';
 import ImportOptionsSheet from './ImportOptionsSheet';
 import ImportQuestion from './ImportQuestion';
 import ImportSummary from './ImportSummary';
-
-function toSheetOption({ name, visibility, isEmpty }) {
-  const marks = [visibility !== 'visible' && 'Hidden', isEmpty && 'Empty'].filter(Boolean);
-  return { value: name, label: name, description: marks.join(' · '), disabled: isEmpty };
-}
 
 function describeRows({ rows, rowCount }) {
   if (rows.length === 0) return 'There are no rows below the header.';

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
+import { toSheetOption } from '../../data/importChoices';
 import BottomSheet from '../BottomSheet';
 import Icon from '../Icon';
 import ReadingFields from '../import/ReadingFields';
 import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 import SelectField from '../SelectField';
-
-const toSheetOption = ({ name, isEmpty }) => ({ value: name, label: name, disabled: isEmpty });
 
 /** The newer file, and the choices that decide how its table is read. */
 const UpdateSource = ({ file, update: { preview, options }, onPickFile, onChangeChoices }) => {
