@@ -4,6 +4,9 @@ import { parsePlainNumber } from '../values/numbers';
 import { addPlainNumber, addReading, isTextCertain } from './columnProfile';
 import { readCell } from './readCell';
 
+// Longer cells are prose, which rarely repeats and would fill the memory.
+const MAX_CACHED_CELL_LENGTH = 50;
+
 /** The column to scan under while its type is unknown. */
 export const UNTYPED_COLUMN = { type: 'text', format: {} };
 
@@ -30,7 +33,7 @@ export function createCellScanner(profile, column = UNTYPED_COLUMN, maxCacheSize
     if (result === undefined) {
       const reading = readCell(cell, readOptions);
       result = { reading, value: selectValue(cell, reading) };
-      if (cache.size < maxCacheSize) cache.set(cell, result);
+      if (cache.size < maxCacheSize && cell.length <= MAX_CACHED_CELL_LENGTH) cache.set(cell, result);
     }
     addReading(profile, result.reading);
     return result.value;

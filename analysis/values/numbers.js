@@ -6,7 +6,8 @@ const NUMBER_PATTERN = new RegExp(
   `^(${SIGN})?\\s?(?:(${CURRENCY})\\s*)?(${SIGN}|\\()?([.,]?\\d(?:[\\d.,'’\\s]*\\d)?\\.?)(?:[eE]([-+]?\\d+))?` +
     `\\s?([kKMB%])?(\\))?\\s*(${CURRENCY})?(-)?$`,
 );
-// The integer digits, ungrouped or grouped, and the decimals. Groups have three digits, or two before the last in the Indian style.
+// The integer digits, ungrouped or grouped, and the decimals. Groups have three digits, or two
+// before the last in the Indian style.
 const DIGITS_PATTERNS = {
   '.': /^(?:(\d*)|([1-9]\d{0,2}(?:[,'’\s]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}))(?:\.(\d*))?$/,
   ',': /^(?:(\d*)|([1-9]\d{0,2}(?:[.'’\s]\d{3})+))(?:,(\d+))?$/,
