@@ -64,7 +64,7 @@ const Line = ({ line, layout }) => {
     <G>
       {hasFill && <Fill points={points} color={color} layout={layout} />}
       <Path
-        testID="series-line"
+        testID={hasLabels ? 'series-line' : undefined}
         d={createLineGenerator().digits(1).defined(isPoint)(points)}
         strokeWidth={isThin ? strokeWidth * 0.7 : strokeWidth}
         {...stroke}
