@@ -71,7 +71,7 @@ export async function openSource(reader, options = {}, signal = undefined) {
   const signature = String.fromCharCode(...reader.readBytes(0, 8));
   const binaryKind = KINDS_BY_SIGNATURE.find(([prefix]) => signature.startsWith(prefix))?.[1];
   if (binaryKind === 'zip') return openZip(reader, signal);
-  if (binaryKind === 'xls') return openWithSheetJs(reader, 'xls');
+  if (binaryKind === 'xls') return openWithSheetJs(reader, 'xls', { isCompoundFile: true });
   if (binaryKind) throw createKindError(binaryKind);
 
   const [{ text, encoding }] = readTextSlices(reader, { encoding: options.encoding });

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/AppError';
+import { checkXlsRecords } from './checkXlsRecords';
 import { createMemorySource } from './memorySource';
 import { createNumberCell, isFilledCell, isSumFormula, removeNulCharacters } from './workbookCells';
 
@@ -13,12 +14,13 @@ const ERROR_TEXTS_BY_CODE = {
 };
 const READ_OPTIONS = { dense: true, nodim: true, cellNF: true, cellHTML: false };
 
-function readWorkbook(bytes) {
+function readWorkbook(bytes, isCompoundFile) {
   try {
+    if (isCompoundFile) checkXlsRecords(bytes);
     return require('xlsx').read(bytes, READ_OPTIONS);
   } catch (error) {
     const code = /password|encrypt/i.test(error.message) ? 'PASSWORD_PROTECTED' : 'DAMAGED_FILE';
-    throw new AppError(code, `XLSX.read failed: ${error.message ?? error}`, {}, { cause: error });
+    throw new AppError(code, `workbook is unreadable: ${error.message ?? error}`, {}, { cause: error });
   }
 }
 
@@ -47,8 +49,8 @@ function convertRows(sheet, isDate1904) {
 }
 
 /** Reads a whole workbook with SheetJS, synchronously. */
-export function openWithSheetJs(reader, sourceType) {
-  const { SheetNames, Sheets, Workbook } = readWorkbook(reader.readBytes(0, reader.size));
+export function openWithSheetJs(reader, sourceType, { isCompoundFile = false } = {}) {
+  const { SheetNames, Sheets, Workbook } = readWorkbook(reader.readBytes(0, reader.size), isCompoundFile);
   // SheetJS leaves out a worksheet that it fails to parse.
   if (sourceType === 'xlsx' && SheetNames.some((name) => !Sheets[name])) {
     throw new AppError('DAMAGED_FILE', 'XLSX.read returned no cells for a sheet');

@@ -99,6 +99,15 @@ describe('an import that does not finish leaves nothing', () => {
   });
 });
 
+test('an XLS file with a truncated formula record is refused as damaged', async () => {
+  const bytes = createWorkbook(SMALL_WORKBOOK, 'xls');
+  const numberRecordHeader = [0x03, 0x02, 14, 0];
+  const formulaType = [0x06, 0x00];
+  bytes.set(formulaType, Buffer.from(bytes).indexOf(Buffer.from(numberRecordHeader)));
+
+  await expect(readTable(bytes)).rejects.toMatchObject({ code: 'DAMAGED_FILE' });
+});
+
 describe('any input gives a table or an AppError', () => {
   function checkInputs(inputs, numRuns) {
     const property = fc.asyncProperty(inputs, async (bytes) => {
