@@ -71,8 +71,8 @@ export async function describePeriodChange(column, dates, values) {
     return `From ${formatDay(firstDate)} to ${formatDay(lastDate)}, “${column.name}” came to ${describeAmount(first)} in the first ${days} and ${describeAmount(last)} in the last ${days}: ${describeChange(first, last, column, isPositiveScale)}.`;
   }
 
-  const averageAt = (date) => runPass(() => mean(values, pickBetween(date, date + 1)));
-  const [first, last] = [await averageAt(firstDate), await averageAt(lastDate)];
+  const computeMeanAt = (date) => runPass(() => mean(values, pickBetween(date, date + 1)));
+  const [first, last] = [await computeMeanAt(firstDate), await computeMeanAt(lastDate)];
   return `${hasRepeatedDates ? 'On average, ' : ''}“${column.name}” went from ${describeAmount(first)} on ${formatDate(firstDate)} to ${describeAmount(last)} on ${formatDate(lastDate)}: ${describeChange(first, last, column, isPositiveScale)}.`;
 }
 

@@ -5,7 +5,7 @@ import { saveRows } from '../database/rowRepository';
 import { yieldToEventLoop } from '../utils/cancellation';
 import { truncateName, validateName } from '../utils/names';
 import { readDataset } from './data/readRecords';
-import { getBatchRowCount } from './rowBatches';
+import { getBatchRowCount, mapRows } from './rowBatches';
 
 export function createDatasetService({ database, adapters, changes, services }) {
   /**
@@ -26,8 +26,9 @@ export function createDatasetService({ database, adapters, changes, services }) 
     try {
       await saveColumns(database, id, storedColumns);
       for (let offset = 0; offset < rows.length; offset += batchRowCount) {
-        const batch = rows.slice(offset, offset + batchRowCount).map((cells) => [cells, parseRow(cells)]);
-        await saveRows(database, id, offset, batch);
+        const batch = rows.slice(offset, offset + batchRowCount);
+        const pairs = await mapRows(batch, columns.length, (cells) => [cells, parseRow(cells)]);
+        await saveRows(database, id, offset, pairs);
         await yieldToEventLoop(signal);
       }
       await datasetRepository.updateDataset(database, id, {

@@ -25,9 +25,9 @@ const columnCells = fc.array(
   { size: 'medium' },
 );
 
-function scanCells(cells, column) {
-  const profile = createColumnProfile();
-  const scanCell = createCellScanner(profile, column, CACHE_SIZE);
+function scanCells(cells, column, { maxCacheSize = CACHE_SIZE, coordinateType } = {}) {
+  const profile = createColumnProfile({ coordinateType });
+  const scanCell = createCellScanner(profile, column, maxCacheSize);
   return { profile, values: cells.map((cell) => scanCell(cell)) };
 }
 
@@ -36,6 +36,15 @@ describe.each(COLUMNS)('a $type column with format $format', (column) => {
     fc.assert(
       fc.property(columnCells, (cells) => {
         expect(scanCells(cells, column).values).toEqual(cells.map(createStoredValueParser(column)));
+      }),
+    );
+  });
+
+  test('gives the same profile with and without its cache', () => {
+    fc.assert(
+      fc.property(columnCells, (cells) => {
+        const expected = scanCells(cells, column, { coordinateType: 'lat', maxCacheSize: 0 }).profile;
+        expect(scanCells(cells, column, { coordinateType: 'lat' }).profile).toEqual(expected);
       }),
     );
   });
@@ -51,6 +60,16 @@ describe.each(COLUMNS)('a $type column with format $format', (column) => {
       }),
     );
   });
+});
+
+test('only a bare number with decimals counts as a fraction', () => {
+  expect(scanCells(['5', '-5', '2.5', '1.234']).profile.fractionCount).toBe(2);
+});
+
+test('bare and hemisphere coordinates both count as coordinates', () => {
+  const { profile } = scanCells(['5', '-2.5', '40.1N', 'north'], undefined, { coordinateType: 'lat' });
+
+  expect(profile.coordinateCount).toBe(3);
 });
 
 test.each(['Product 12', 'Monitor 3', 'Market 2024'])('%j counts as text', (cell) => {
